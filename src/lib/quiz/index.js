@@ -1,0 +1,2 @@
+export * from './priorities';
+export * from './questions';
