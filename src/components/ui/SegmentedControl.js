@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+
+import { RADII, SPACING } from '../../constants/theme';
+import { Text } from './Text';
+import { createThemedStyles } from './ThemeContext';
+import { Touchable } from './Touchable';
+
+/** @param {{options: {value: string, label: string}[]}} props */
+export function SegmentedControl({ options, value, onChange, style }) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.control, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            hasHaptic
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View style={[styles.pill, isSelected && styles.selectedPill]}>
+              <Text
+                variant="control"
+                weight={isSelected ? 'semibold' : 'medium'}
+                color={isSelected ? 'accent' : 'foregroundMuted'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, elevation }) => ({
+  control: {
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surface,
+    ...elevation.card,
+  },
+  segment: { flex: 1, minHeight: 48, paddingVertical: SPACING.xs },
+  pill: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.transparent,
+  },
+  selectedPill: { borderColor: colors.accentBorder, backgroundColor: colors.accentTint },
+}));

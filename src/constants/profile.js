@@ -1,0 +1,3 @@
+export const REGIONS = ['england', 'scotland', 'wales', 'northern_ireland', 'ireland'];
+
+export const BUYER_TYPES = ['first_time', 'moving_up', 'downsizing', 'investor'];
