@@ -1,0 +1,20 @@
+export {
+  assessBudget,
+  calculateAffordability,
+  classifyPrice,
+  listMissingInputs,
+} from './affordability';
+export * from './arithmetic';
+export * from './budget';
+export { calculateCosts } from './costs';
+export { getCurrency } from './currency';
+export { calculateDeposit, calculateDepositPct, isCashPurchase } from './deposit';
+export * from './format';
+export { createHomePricer } from './homePricing';
+export * from './limits';
+export { calculateMonthlyPayment } from './mortgage';
+export * from './parse';
+export { buildPaymentTimeline } from './paymentTimeline';
+export { calculateGrossYield, calculateStress, MAX_RATE_RISE } from './stress';
+export { calculateTaxNotes } from './taxNotes';
+export { calculateTransferTax } from './transferTax';
