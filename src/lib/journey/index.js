@@ -1,0 +1,4 @@
+export * from './schedule';
+export * from './stages';
+export * from './taskDraft';
+export * from './tasks';
