@@ -15,6 +15,8 @@ export * from './limits';
 export { calculateMonthlyPayment } from './mortgage';
 export * from './parse';
 export { buildPaymentTimeline } from './paymentTimeline';
+export { calculateResults } from './results';
+export * from './scenario';
 export { calculateGrossYield, calculateStress, MAX_RATE_RISE } from './stress';
 export { calculateTaxNotes } from './taxNotes';
 export { calculateTransferTax } from './transferTax';

@@ -1,0 +1,3 @@
+export { BudgetField } from './BudgetField';
+export { BudgetFieldRow } from './BudgetFieldRow';
+export { useBudgetForm } from './useBudgetForm';
