@@ -1,14 +1,4 @@
-export const STAGE_IDS = [
-  'budgeting',
-  'mortgage',
-  'searching',
-  'legal',
-  'surveys',
-  'closing',
-  'moving_in',
-];
-
-export const STAGE_COUNT = STAGE_IDS.length;
+export const STAGE_COUNT = 7;
 
 function getStageStatus(doneCount, taskCount) {
   if (doneCount === 0) return 'not_started';
@@ -17,14 +7,14 @@ function getStageStatus(doneCount, taskCount) {
 
 /** Groups `tasks` into the seven stages. `index` is 1-based; a stage with no tasks is not done. */
 export function buildStages(tasks) {
-  return STAGE_IDS.map((id, offset) => {
+  return Array.from({ length: STAGE_COUNT }, (_, offset) => {
     const index = offset + 1;
     const stageTasks = tasks.filter((task) => task.stageIndex === index);
     const doneCount = stageTasks.filter((task) => task.done).length;
     const taskCount = stageTasks.length;
     const status = getStageStatus(doneCount, taskCount);
     const progress = taskCount === 0 ? 0 : doneCount / taskCount;
-    return { id, index, tasks: stageTasks, doneCount, taskCount, progress, status };
+    return { index, tasks: stageTasks, doneCount, taskCount, progress, status };
   });
 }
 
