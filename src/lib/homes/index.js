@@ -1,0 +1,5 @@
+export * from './address';
+export * from './fields';
+export * from './mergeHome';
+export * from './monthlyCosts';
+export * from './validation';
