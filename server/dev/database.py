@@ -1,0 +1,69 @@
+"""Creates and fills the database of a development server."""
+
+from sqlalchemy import ColumnElement, inspect, select, text
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from dev.logins import LOGINS
+from dev.samples import (
+    alerts,
+    budget,
+    chats,
+    homes,
+    journey,
+    listings,
+    partner,
+    professionals,
+    users,
+)
+from gable.context import AppContext
+from gable.database import create_database_engine, parse_database_url
+from gable.migrations import migrate_database
+from gable.users.models import User
+
+# In dependency order.
+SAMPLE_MODULES = (users, listings, budget, homes, journey, partner, professionals, chats, alerts)
+
+
+class ForeignDatabaseError(Exception):
+    pass
+
+
+async def execute_database_statement(database_url: str, statement_template: str) -> None:
+    """Connect to the server only, since the database that `{name}` stands for may not exist."""
+    url = parse_database_url(database_url)
+    engine = create_database_engine(url.set(database=""))
+    name = engine.dialect.identifier_preparer.quote_identifier(url.database or "")
+    try:
+        async with engine.begin() as connection:
+            await connection.execute(text(statement_template.format(name=name)))
+    finally:
+        await engine.dispose()
+
+
+async def create_database(database_url: str) -> None:
+    await execute_database_statement(database_url, "CREATE DATABASE IF NOT EXISTS {name}")
+
+
+async def drop_database(database_url: str) -> None:
+    await execute_database_statement(database_url, "DROP DATABASE IF EXISTS {name}")
+
+
+async def has_user(engine: AsyncEngine, *conditions: ColumnElement[bool]) -> bool:
+    async with engine.connect() as connection:
+        if not await connection.run_sync(lambda sync: inspect(sync).has_table(User.__tablename__)):
+            return False
+        return await connection.scalar(select(User.id).where(*conditions).limit(1)) is not None
+
+
+async def prepare_database(context: AppContext) -> None:
+    """Migrate, and load the samples into an empty database. Never touch one with real users."""
+    await create_database(context.settings.database_url)
+    is_empty = not await has_user(context.engine)
+    is_test_login = User.email.in_([login.email for login in LOGINS])
+    if not is_empty and not await has_user(context.engine, is_test_login):
+        raise ForeignDatabaseError("The database at DATABASE_URL has users but no test login")
+    await migrate_database(context.engine)
+    if is_empty:
+        async with context.begin_transaction() as session:
+            for module in SAMPLE_MODULES:
+                await module.load_samples(context, session)

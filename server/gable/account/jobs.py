@@ -1,0 +1,5 @@
+from gable.context import AppContext
+
+
+async def purge_due_accounts(context: AppContext) -> None:
+    pass

@@ -1,0 +1,5 @@
+from gable.ask.engine import AnswerEngine
+
+
+def create_answer_engine() -> AnswerEngine:
+    return object()

@@ -1,0 +1,5 @@
+from fastapi import APIRouter
+
+from gable.body_limits import UploadRoute
+
+router = APIRouter(tags=["photos"], route_class=UploadRoute)

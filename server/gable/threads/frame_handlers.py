@@ -1,0 +1,3 @@
+from gable.events.frames import FrameHandler
+
+FRAME_HANDLERS: dict[str, FrameHandler] = {}

@@ -1,0 +1,8 @@
+"""Professional profiles, notifications and social identities."""
+
+revision = "0004"
+down_revision = "0003"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,44 @@
+from uuid import uuid4
+
+from gable.clock import get_current_time
+from gable.users.schemas import ProfileInput
+
+PROPERTY_FIELDS = {"address": "14 Alder Road", "price": "285000", "region": "england"}
+
+
+def build_profile(**overrides):
+    defaults = {
+        "display_name": "Sam",
+        "role": "buyer",
+        "region": "england",
+        "buyer_type": "first_time",
+        "first_purchase": True,
+    }
+    return ProfileInput(**defaults | overrides)
+
+
+def build_mutation(entity, key, fields, *, edited_at=None):
+    return {
+        "id": str(uuid4()),
+        "entity": entity,
+        "key": str(key),
+        "fields": fields,
+        "editedAt": (edited_at or get_current_time()).isoformat(),
+    }
+
+
+async def save_manual_home(client, **saved_home_fields):
+    """Add a home by hand, and return its property id."""
+    property_id = str(uuid4())
+    result = await client.sync(
+        build_mutation("property", property_id, PROPERTY_FIELDS),
+        build_mutation("savedHome", property_id, {"status": "interested", **saved_home_fields}),
+    )
+    assert result["rejections"] == []
+    return property_id
+
+
+async def link_partners(code_owner, partner):
+    code = (await code_owner.post("/partner/code")).json()["code"]
+    response = await partner.post("/partner/link", json={"code": code})
+    assert response.is_success, response.text

@@ -1,0 +1,97 @@
+"""Clients that tests use to talk to the app."""
+
+import asyncio
+import json
+import socket
+from contextlib import asynccontextmanager, contextmanager
+
+import uvicorn
+from httpx2 import ASGITransport, AsyncClient
+from sqlalchemy import event
+
+from gable.main import UVICORN_OPTIONS
+from tests.factories import build_mutation
+
+RECEIVE_TIMEOUT_SECONDS = 10
+
+
+class UserClient(AsyncClient):
+    """An HTTP client with a session token. `user` is a detached copy, as of sign-in."""
+
+    def __init__(self, app, *, user, token):
+        super().__init__(
+            transport=ASGITransport(app),
+            base_url="http://gable.test",
+            headers={"Authorization": f"Bearer {token}"},
+        )
+        self.user = user
+        self.token = token
+
+    async def sync(self, *mutations, cursor=None):
+        response = await self.post("/sync", json={"cursor": cursor, "mutations": mutations})
+        assert response.status_code == 200, response.text
+        return response.json()
+
+    async def edit_record(self, entity, key, **fields):
+        """`fields` are camelCase."""
+        result = await self.sync(build_mutation(entity, key, fields))
+        assert result["rejections"] == []
+
+    async def get_records(self, entity):
+        changes = (await self.sync())["changes"]
+        return {change["key"]: change["fields"] for change in changes if change["entity"] == entity}
+
+
+class Socket:
+    def __init__(self, connection):
+        self.connection = connection
+
+    async def send_frame(self, frame_type, data=None):
+        await self.connection.send(json.dumps({"type": frame_type, "data": data}))
+
+    async def receive_frame(self):
+        return json.loads(await asyncio.wait_for(self.connection.recv(), RECEIVE_TIMEOUT_SECONDS))
+
+    async def receive_data(self, frame_type):
+        """Return the data of the next frame of `frame_type`, skipping other frames."""
+        while (frame := await self.receive_frame())["type"] != frame_type:
+            pass
+        return frame["data"]
+
+    async def receive_pending_frames(self):
+        """Return every frame that precedes the answer to a ping."""
+        await self.send_frame("ping")
+        frames = []
+        while (frame := await self.receive_frame())["type"] != "pong":
+            frames.append(frame)
+        return frames
+
+    async def wait_for_close_code(self):
+        await asyncio.wait_for(self.connection.wait_closed(), RECEIVE_TIMEOUT_SECONDS)
+        return self.connection.close_code
+
+
+@asynccontextmanager
+async def run_server(app):
+    """Serve `app` on the current event loop, without jobs, and yield its `host:port`."""
+    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None, **UVICORN_OPTIONS))
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        task = asyncio.create_task(server.serve([listener]))
+        yield f"127.0.0.1:{listener.getsockname()[1]}"
+        server.should_exit = True
+        await task
+
+
+@contextmanager
+def record_queries(engine):
+    """Yield a list that collects each SQL statement executed in the block."""
+    statements = []
+
+    def record_statement(connection, cursor, statement, *arguments):
+        statements.append(statement)
+
+    event.listen(engine.sync_engine, "before_cursor_execute", record_statement)
+    try:
+        yield statements
+    finally:
+        event.remove(engine.sync_engine, "before_cursor_execute", record_statement)
