@@ -19,6 +19,10 @@ export function filterKnownPriorities(priorityIds) {
   return (priorityIds ?? []).filter((priorityId) => PRIORITY_IDS.includes(priorityId));
 }
 
+export function getPriorityField(priorityId) {
+  return priorities[priorityId].field;
+}
+
 /** Returns whether `home` meets the priority, or null when the field that decides it is unset. */
 export function evaluatePriority(home, priorityId) {
   const { field, operator, value } = priorities[priorityId];
