@@ -84,6 +84,7 @@ const SHARED_COLORS = {
   pictureOverlay: '#08101EB8',
   welcomeStart: '#0B2245',
   welcomeEnd: '#163F6E',
+  welcomeForegroundMuted: '#CFE0F5',
 };
 
 export const LIGHT_THEME = {

@@ -37,7 +37,13 @@ export function Header({ title, onBack, children }) {
   return (
     <Row gap="sm" style={styles.header}>
       <BackButton onPress={onBack} />
-      <Text role="heading" variant="headline" align="center" numberOfLines={2} style={styles.fill}>
+      <Text
+        role={title && 'heading'}
+        variant="headline"
+        align="center"
+        numberOfLines={2}
+        style={styles.fill}
+      >
         {title}
       </Text>
       <Row gap="sm" style={styles.actions}>

@@ -21,6 +21,7 @@ export { LoadError } from './LoadError';
 export { Notice } from './Notice';
 export { OptionCard } from './OptionCard';
 export { OptionSheet } from './OptionSheet';
+export { PageTitle } from './PageTitle';
 export { PickerField } from './PickerField';
 export { ProgressBar } from './ProgressBar';
 export { ProgressRing } from './ProgressRing';

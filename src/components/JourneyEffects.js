@@ -1,0 +1,3 @@
+export function JourneyEffects() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PhotoUploadEffects() {
+  return null;
+}

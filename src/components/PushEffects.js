@@ -1,0 +1,3 @@
+export function PushEffects() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export const chatRoutes = {};
+
+export const buyerChatRoutes = {};

@@ -1,0 +1,3 @@
+export const professionalsRoutes = {};
+
+export const profileRoutes = {};

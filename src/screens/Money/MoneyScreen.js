@@ -1,0 +1,3 @@
+export function MoneyScreen() {
+  return null;
+}
