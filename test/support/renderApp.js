@@ -1,0 +1,82 @@
+import { act, render, screen } from '@testing-library/react-native';
+
+import { App } from '../../src/App';
+import { createFakeApi } from '../fakes/api';
+import { createFakeServices } from '../fakes/services';
+import { buildUser } from './users';
+
+let currentApi = null;
+
+afterEach(() => {
+  const contractErrors = currentApi?.contractErrors ?? [];
+  currentApi = null;
+  expect(contractErrors).toEqual([]);
+});
+
+/** Lets resolved promises, and the renders that they cause, finish. */
+export const flushUpdates = () => act(() => new Promise((resolve) => setTimeout(resolve)));
+
+async function mountApp(services) {
+  render(<App services={services} />);
+  await flushUpdates();
+}
+
+/**
+ * Renders the whole app on fake services and the in-memory API.
+ *
+ * @param {object} [options]
+ * @param {string} [options.path] The deep link to open, such as `/money`.
+ * @param {string} [options.notificationRoute] The route of the notification that launches the app.
+ * @param {object} [options.user] Overrides of `buildUser`.
+ * @param {object} [options.partner] From `buildPartner`.
+ * @param {object} [options.records] The server's records, as `{entity: {key: fields}}`.
+ * @param {object} [options.handlers] See `createFakeApi`.
+ * @param {(services: object) => void} [options.configureServices] Runs before the first render.
+ */
+export async function renderApp({
+  path,
+  notificationRoute,
+  isSignedIn = true,
+  user: userOverrides,
+  partner,
+  records,
+  handlers,
+  configureServices,
+} = {}) {
+  const user = buildUser(userOverrides);
+  const { region, buyerType, firstPurchase } = user;
+  const journey = {
+    current: { currentStage: 1, region, buyerType, firstPurchase, ...records?.journey?.current },
+  };
+  const api = createFakeApi({ user, partner, records: { ...records, journey }, handlers });
+  const session = { token: 'token', storedEntries: { 'device/user': JSON.stringify(user) } };
+  const services = createFakeServices({
+    api,
+    initialPath: path,
+    notificationRoute,
+    ...(isSignedIn && session),
+  });
+  currentApi = api;
+  configureServices?.(services);
+  await mountApp(services);
+
+  return {
+    api,
+    services,
+    async setIsOnline(isOnline) {
+      api.isReachable = isOnline;
+      act(() => services.network.setIsConnected(isOnline));
+      await flushUpdates();
+    },
+    async emitSocketEvent(type, data) {
+      act(() => services.webSockets.at(-1).onmessage({ data: JSON.stringify({ type, data }) }));
+      await flushUpdates();
+    },
+    /** Starts the app again on the same phone. */
+    async restart() {
+      await flushUpdates();
+      screen.unmount();
+      await mountApp(services);
+    },
+  };
+}
