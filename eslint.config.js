@@ -17,14 +17,7 @@ module.exports = defineConfig([
       'prefer-const': 'error',
       'import/order': [
         'error',
-        {
-          groups: [
-            ['builtin', 'external'],
-            ['parent', 'sibling', 'index'],
-          ],
-          'newlines-between': 'always',
-          alphabetize: { order: 'asc', caseInsensitive: true },
-        },
+        { groups: [['builtin', 'external'], 'parent', ['sibling', 'index']] },
       ],
       // These rules parse every dependency; the bundler reports the same faults.
       'import/namespace': 'off',

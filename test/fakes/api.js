@@ -48,7 +48,7 @@ function createDefaultHandlers(api) {
     'POST /auth/email/request': () => undefined,
     'POST /auth/email/verify': ({ body }) => {
       if (body.code === SIGN_IN_CODE) return { token: 'token', user: api.user };
-      throw new HttpError(400, { code: 'code_invalid', message: 'That code is not right.' });
+      throw new HttpError(400, { code: 'wrong_code', message: 'That code is not right.' });
     },
     'POST /auth/sign-out': () => undefined,
     'GET /me': () => api.user,
@@ -99,7 +99,7 @@ export function createFakeApi({ user, partner, records, handlers }) {
     api.requests.push(request);
     const { status, body } = await runHandler({ method, template }, request);
     assertValidResponse({ method, template, status, body });
-    return { status, data: JSON.stringify(body) };
+    return { status, data: JSON.stringify(body) ?? '' };
   }
 
   api.httpAdapter = async (config) => {

@@ -1,13 +1,28 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, cleanup, render, screen } from '@testing-library/react-native';
+import { useEffect } from 'react';
+import { useStore } from 'react-redux';
 
+import { baseApi } from '../../src/api/baseApi';
 import { App } from '../../src/App';
 import { createFakeApi } from '../fakes/api';
 import { createFakeServices } from '../fakes/services';
 import { buildUser } from './users';
 
 let currentApi = null;
+const stores = [];
+
+function StoreRecorder() {
+  const store = useStore();
+  useEffect(() => {
+    stores.push(store);
+  }, [store]);
+  return null;
+}
 
 afterEach(() => {
+  // Cached queries hold expiry timers that would outlive the test.
+  cleanup();
+  for (const store of stores.splice(0)) store.dispatch(baseApi.util.resetApiState());
   const contractErrors = currentApi?.contractErrors ?? [];
   currentApi = null;
   expect(contractErrors).toEqual([]);
@@ -17,7 +32,11 @@ afterEach(() => {
 export const flushUpdates = () => act(() => new Promise((resolve) => setTimeout(resolve)));
 
 async function mountApp(services) {
-  render(<App services={services} />);
+  render(
+    <App services={services}>
+      <StoreRecorder />
+    </App>,
+  );
   await flushUpdates();
 }
 
@@ -63,6 +82,7 @@ export async function renderApp({
   return {
     api,
     services,
+    getStore: () => stores.at(-1),
     async setIsOnline(isOnline) {
       api.isReachable = isOnline;
       act(() => services.network.setIsConnected(isOnline));
