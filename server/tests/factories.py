@@ -1,6 +1,10 @@
-from uuid import uuid4
+from io import BytesIO
+from uuid import UUID, uuid4
 
 from gable.clock import get_current_time
+from gable.properties.models import Property
+from gable.sync.service import write_record
+from gable.users.models import User
 from gable.users.schemas import ProfileInput
 
 PROPERTY_FIELDS = {"address": "14 Alder Road", "price": "285000", "region": "england"}
@@ -42,3 +46,28 @@ async def link_partners(code_owner, partner):
     code = (await code_owner.post("/partner/code")).json()["code"]
     response = await partner.post("/partner/link", json={"code": code})
     assert response.is_success, response.text
+
+
+async def create_feed_property(context, **overrides):
+    """Insert a listing, and return its property id."""
+    values = {"address": "7 Mill Lane", "price": 250000, "region": "england"} | overrides
+    listing = Property(source="feed", external_id=uuid4().hex, **values)
+    async with context.begin_transaction() as session:
+        session.add(listing)
+    return str(listing.id)
+
+
+async def create_photo(context, client, property_id):
+    """Store a photo's file and record, and return its id."""
+    photo_id = str(uuid4())
+    server_values = {
+        "property_id": UUID(property_id),
+        "storage_path": await context.storage.save(BytesIO(b"photo")),
+        "created_at": get_current_time(),
+    }
+    async with context.begin_transaction() as session:
+        user = await session.get_one(User, client.user.id)
+        await write_record(
+            session, user=user, entity="photo", key=photo_id, server_values=server_values
+        )
+    return photo_id

@@ -95,3 +95,12 @@ def record_queries(engine):
         yield statements
     finally:
         event.remove(engine.sync_engine, "before_cursor_execute", record_statement)
+
+
+def list_stored_files(context):
+    return [path for path in context.settings.storage_directory.rglob("*") if path.is_file()]
+
+
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return listener.getsockname()[1]

@@ -8,6 +8,9 @@ from gable.sync.edits import create_edit
 from gable.sync.service import write_edits, write_record
 from gable.users.models import User
 
+# The columns of `JourneyState` that are copied from a `User`.
+JOURNEY_PROFILE_COLUMNS = ("region", "buyer_type", "first_purchase")
+
 
 async def create_journey(session: AsyncSession, *, owner: User) -> None:
     journey = Journey(revision=0)

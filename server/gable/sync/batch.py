@@ -15,7 +15,7 @@ from gable.errors import ForbiddenError, LimitExceededError, NotFoundError
 from gable.journeys.locking import LockedJourney
 from gable.properties.models import Property
 from gable.sync.edits import Edit, convert_to_epoch_ms, merge_edit
-from gable.sync.entities import PHOTO, PROPERTY, RATING, Entity, Row
+from gable.sync.entities import PHOTO, PROPERTY, RATING, Entity, Row, is_live
 from gable.sync.events import publish_changes
 from gable.sync.rows import (
     count_live_rows,
@@ -31,10 +31,6 @@ from gable.validation import create_field_error
 
 def get_property_id(edit: Edit) -> UUID | None:
     return edit.entity.parse_key(edit.key).get("property_id")
-
-
-def is_live(row: Row | None) -> bool:
-    return row is not None and not row.get("is_deleted")
 
 
 def require_columns(entity: Entity, row: Row) -> None:

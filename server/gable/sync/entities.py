@@ -25,6 +25,10 @@ UUID_PATTERN = r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}"
 Row = dict[str, Any]
 
 
+def is_live(row: Row | None) -> bool:
+    return row is not None and not row.get("is_deleted")
+
+
 @dataclass(frozen=True)
 class RecordLimit:
     """Deleted records do not count."""

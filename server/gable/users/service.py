@@ -4,13 +4,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.errors import ConflictError
 from gable.journeys.locking import lock_users
-from gable.journeys.service import create_journey, update_journey_profile
+from gable.journeys.service import JOURNEY_PROFILE_COLUMNS, create_journey, update_journey_profile
 from gable.professionals.verification import clear_verification
 from gable.users.models import User
 from gable.users.schemas import ProfileInput
 from gable.validation import create_field_error
-
-JOURNEY_PROFILE_FIELDS = ("region", "buyer_type", "first_purchase")
 
 
 async def get_or_create_user(session: AsyncSession, *, email: str) -> User:
@@ -44,7 +42,7 @@ async def save_buyer_profile(session: AsyncSession, *, user: User, profile: Prof
     # Only changed values reach the journey, whose profile may have come from the partner.
     changed_values = {
         name: getattr(profile, name)
-        for name in JOURNEY_PROFILE_FIELDS
+        for name in JOURNEY_PROFILE_COLUMNS
         if getattr(profile, name) != getattr(user, name)
     }
     user.buyer_type = profile.buyer_type
