@@ -1,5 +1,5 @@
-import { ENERGY_RATINGS, isFieldApplicable, listUnknownFields } from '../homes';
-import { divideAmount, formatNumber } from '../money';
+import { ENERGY_RATINGS, formatFloorArea, isFieldApplicable, listUnknownFields } from '../homes';
+import { divideAmount } from '../money';
 import { createFieldCell, createMissingCell, createMoneyCell, joinRuleNames } from './cells';
 
 const RANKED_ENERGY_RATINGS = Object.values(ENERGY_RATINGS).flat().sort();
@@ -19,7 +19,7 @@ function createChoiceCell(home, field, { t }) {
 
 function createFloorAreaCell({ home }, { t }) {
   return createFieldCell(home, 'floorAreaSqm', (area) => ({
-    text: t('homes:facts.floorArea', { area: formatNumber(area, 1) }),
+    text: formatFloorArea(area, t),
     value: area,
   }));
 }

@@ -2,4 +2,5 @@ export * from './address';
 export * from './fields';
 export * from './mergeHome';
 export * from './monthlyCosts';
+export * from './summary';
 export * from './validation';

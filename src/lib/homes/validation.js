@@ -31,16 +31,13 @@ function findErrorCode(field, value) {
 }
 
 /**
- * Normalises the fields in `draft`, and returns them as `values` with an error code for each
+ * Normalises `fields` of `draft`, and returns them as `values` with an error code for each
  * invalid one. Numbers are already valid: their inputs enforce `NUMBER_LIMITS`.
  *
  * @returns {{values: object, errorCodes: Record<string, 'required' | 'tooLong' | 'invalidUrl'>}}
  */
-export function validateHomeDraft(draft) {
-  const values = Object.entries(draft).map(([field, value]) => [
-    field,
-    normalizeValue(field, value),
-  ]);
+export function validateHomeDraft(draft, fields) {
+  const values = fields.map((field) => [field, normalizeValue(field, draft[field])]);
   const errorCodes = values
     .map(([field, value]) => [field, findErrorCode(field, value)])
     .filter(([, errorCode]) => errorCode);

@@ -1,0 +1,3 @@
+export { HomeField } from './HomeField';
+export { HomeFieldsSheet } from './HomeFieldsSheet';
+export { useHomeForm } from './useHomeForm';
