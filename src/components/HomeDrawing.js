@@ -42,7 +42,12 @@ function Tree({ x, radius, colors }) {
   return (
     <G>
       <Circle cx={x} cy={70 - radius} r={radius} fill={colors.chartFees} opacity={0.55} />
-      <Path d={`M${x} ${72 - radius}V${GROUND_Y}`} stroke={colors.success} strokeWidth={2} strokeLinecap="round" />
+      <Path
+        d={`M${x} ${72 - radius}V${GROUND_Y}`}
+        stroke={colors.success}
+        strokeWidth={2}
+        strokeLinecap="round"
+      />
     </G>
   );
 }
@@ -76,7 +81,15 @@ export function HomeDrawing({ type }) {
         strokeLinejoin="round"
       />
       {windows.map(([x, y]) => (
-        <Rect key={`${x}:${y}`} x={x} y={y} width={10} height={11} rx={1.5} fill={colors.heroDeposit} />
+        <Rect
+          key={`${x}:${y}`}
+          x={x}
+          y={y}
+          width={10}
+          height={11}
+          rx={1.5}
+          fill={colors.heroDeposit}
+        />
       ))}
       <Path d="M70 82V68a5 5 0 0 1 10 0v14Z" fill={colors.rating} />
       <Rect y={GROUND_Y} width={150} height={18} fill={colors.accentBorder} />

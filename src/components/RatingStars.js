@@ -10,7 +10,11 @@ const RATINGS = Array.from({ length: MAX_RATING }, (_, index) => index + 1);
 
 function Star({ isFilled, size }) {
   return (
-    <Icon name={isFilled ? 'star' : 'star-outline'} size={size} color={isFilled ? 'rating' : 'outline'} />
+    <Icon
+      name={isFilled ? 'star' : 'star-outline'}
+      size={size}
+      color={isFilled ? 'rating' : 'outline'}
+    />
   );
 }
 

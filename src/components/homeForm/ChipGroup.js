@@ -9,7 +9,12 @@ export function ChipGroup({ label, role, chips }) {
       </Text>
       <Row wrap gap="sm" role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label}>
         {chips.map((chip) => (
-          <Chip key={chip.label} role={role} icon={chip.isSelected ? 'checkmark' : undefined} {...chip} />
+          <Chip
+            key={chip.label}
+            role={role}
+            icon={chip.isSelected ? 'checkmark' : undefined}
+            {...chip}
+          />
         ))}
       </Row>
     </Column>

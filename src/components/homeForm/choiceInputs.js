@@ -20,7 +20,11 @@ function SingleChoiceChips({ label, value, onChange, choices, getLabel }) {
 export function ChoiceInput({ name, ...props }) {
   const { t } = useTranslation('homes');
   return (
-    <SingleChoiceChips {...props} choices={CHOICES[name]} getLabel={(choice) => t(`${name}.${choice}`)} />
+    <SingleChoiceChips
+      {...props}
+      choices={CHOICES[name]}
+      getLabel={(choice) => t(`${name}.${choice}`)}
+    />
   );
 }
 
@@ -64,8 +68,17 @@ export function TypeInput({ label, value, onChange }) {
 
 export function RegionInput({ label, value, onChange }) {
   const { t } = useTranslation('homes');
-  const options = REGIONS.map((region) => ({ value: region, label: t(`common:regions.${region}`) }));
+  const options = REGIONS.map((region) => ({
+    value: region,
+    label: t(`common:regions.${region}`),
+  }));
   return (
-    <SelectRow label={label} hint={t('hints.region')} options={options} value={value} onChange={onChange} />
+    <SelectRow
+      label={label}
+      hint={t('hints.region')}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
   );
 }
