@@ -2,13 +2,16 @@ import { isRetryableError } from '../api/errors';
 import { postPhoto } from '../api/photos';
 import { localValueSet } from './localValuesSlice';
 import {
+  getPhotoFileKey,
   PHOTO_QUEUE_KEY,
   selectNextQueuedPhoto,
-  selectPhotoFileKey,
   selectPhotoQueue,
 } from './photoSelectors';
 import { editRecord, selectRecord, syncNow } from './records';
 import { recordCached } from './serverStateSlice';
+import { selectUser } from './sessionSlice';
+
+const selectPhotoFileKey = (state, photoId) => getPhotoFileKey(selectUser(state).id, photoId);
 
 const updateQueue = (transformQueue) => (dispatch, getState) => {
   const value = transformQueue(selectPhotoQueue(getState()));

@@ -3,7 +3,6 @@ import { createSelector } from '@reduxjs/toolkit';
 import { getPhotoUrl } from '../api/photos';
 import { selectLocalValue } from './localValuesSlice';
 import { selectRecords } from './records';
-import { selectUser } from './sessionSlice';
 
 export const PHOTO_QUEUE_KEY = 'photoQueue';
 
@@ -24,10 +23,7 @@ export const selectHasUnsentPhotos = (state) =>
   selectPhotoQueue(state).some((photo) => !photo.isDeleted);
 
 /** Returns the argument of the `files` service for a queued photo's file. */
-export const selectPhotoFileKey = (state, photoId) => ({
-  userId: selectUser(state).id,
-  name: `${photoId}.jpg`,
-});
+export const getPhotoFileKey = (userId, photoId) => ({ userId, name: `${photoId}.jpg` });
 
 function listUploadedPhotos(records, queue) {
   const queuedIds = new Set(queue.map(({ id }) => id));
