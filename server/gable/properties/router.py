@@ -1,3 +1,40 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter(tags=["properties"])
+from fastapi import APIRouter, Query
+
+from gable.auth.dependencies import CurrentUser
+from gable.dependencies import Session
+from gable.properties import service
+from gable.properties.areas import list_suggestions
+from gable.properties.schemas import (
+    AreaSuggestionList,
+    AreaText,
+    FeedQuery,
+    Listing,
+    ListingPage,
+)
+from gable.properties.search import search_listings
+
+router = APIRouter(prefix="/properties", tags=["properties"])
+
+
+@router.get("")
+async def list_properties(
+    session: Session, user: CurrentUser, query: Annotated[FeedQuery, Query()]
+) -> ListingPage:
+    return await search_listings(session, query=query, region=user.region)
+
+
+@router.get("/areas")
+async def suggest_areas(
+    session: Session, user: CurrentUser, text: AreaText = ""
+) -> AreaSuggestionList:
+    aliases = await list_suggestions(session, text=text, region=user.region)
+    return AreaSuggestionList.model_validate({"items": aliases})
+
+
+@router.get("/{property_id}")
+async def get_property(session: Session, user: CurrentUser, property_id: UUID) -> Listing:
+    found = await service.get_property(session, user=user, property_id=property_id)
+    return Listing.model_validate(found)

@@ -1,0 +1,1 @@
+"""Sample listings for development, tests and benchmarks. None describes a real home."""

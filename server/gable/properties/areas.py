@@ -1,0 +1,112 @@
+"""Area names: their comparison keys, their aliases and the suggestions for typed text."""
+
+import re
+import unicodedata
+from collections.abc import Iterable, Iterator
+from functools import lru_cache
+from typing import Any
+
+from sqlalchemy import Row, delete, func, insert, or_, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from gable.properties.facts import MAX_AREA_LENGTH
+from gable.properties.models import MAX_AREA_LABEL_LENGTH, AreaAlias, Currency, Property
+from gable.regions.service import get_region_rules
+from gable.regions.types import Region
+
+MAX_SUGGESTION_COUNT = 8
+IGNORED_CHARACTERS = re.compile(r"[\u0300-\u036f'’.]")
+WORD = re.compile(r"[^\W_]+")
+
+
+@lru_cache(maxsize=4096)
+def create_area_key(name: str, max_length: int = MAX_AREA_LABEL_LENGTH) -> str:
+    """Ignores case, accents, punctuation and spacing: " Dún-Laoghaire" is "dun laoghaire"."""
+    letters = IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFKD", name).casefold())
+    return " ".join(WORD.findall(letters))[:max_length]
+
+
+def create_listing_key(name: str) -> str:
+    return create_area_key(name, MAX_AREA_LENGTH)
+
+
+def validate_area_name(name: str) -> str:
+    if not create_area_key(name):
+        raise ValueError("Enter the name of a town or area.")
+    return name
+
+
+def get_region_currency(region: Region | None) -> Currency:
+    return (get_region_rules(region).currency if region else None) or "GBP"
+
+
+async def find_aliases(session: AsyncSession, area_key: str) -> list[AreaAlias]:
+    return list(await session.scalars(select(AreaAlias).where(AreaAlias.alias_key == area_key)))
+
+
+def choose_currency(aliases: Iterable[AreaAlias], *, region: Region | None) -> Currency:
+    """Return the currency of `region`, unless `aliases` has listings only in another."""
+    currencies = [alias.currency for alias in aliases]
+    region_currency = get_region_currency(region)
+    return currencies[0] if currencies and region_currency not in currencies else region_currency
+
+
+async def list_suggestions(
+    session: AsyncSession, *, text: str, region: Region | None
+) -> list[AreaAlias]:
+    """Match the start of any word. Empty `text` gives the largest towns, in `region` first."""
+    key = create_area_key(text)
+    is_prefix = AreaAlias.alias_key.startswith(key)
+    is_town = AreaAlias.alias_key == AreaAlias.town_key
+    statement = (
+        select(AreaAlias)
+        .where(
+            AreaAlias.label.is_not(None),
+            or_(is_prefix, AreaAlias.alias_key.contains(f" {key}")) if key else is_town,
+        )
+        .order_by(
+            (AreaAlias.alias_key == key).desc(),
+            is_prefix.desc(),
+            (AreaAlias.region == region).desc(),
+            AreaAlias.listing_count.desc(),
+            AreaAlias.alias_key,
+        )
+        .limit(MAX_SUGGESTION_COUNT)
+    )
+    return list(await session.scalars(statement))
+
+
+def list_area_names(area: Row[*tuple[Any, ...]]) -> Iterator[tuple[str, str | None]]:
+    """Yield `(alias_key, label)` for each name that `create_filter_conditions` matches."""
+    yield area.town_key, area.town or area.area
+    if area.area_key != area.town_key:
+        yield area.area_key, None
+        yield f"{area.area_key} {area.town_key}", f"{area.area}, {area.town}"
+
+
+async def rebuild_aliases(session: AsyncSession) -> None:
+    key_columns = (Property.currency, Property.town_key, Property.area_key)
+    groups = (
+        select(func.min(Property.id).label("id"), func.count().label("listing_count"))
+        .where(Property.is_listed == true())
+        .group_by(*key_columns)
+        .subquery()
+    )
+    areas = await session.execute(
+        select(
+            *key_columns, Property.town, Property.area, Property.region, groups.c.listing_count
+        ).join(groups, groups.c.id == Property.id)
+    )
+    aliases: dict[tuple[str, str, str], dict[str, Any]] = {}
+    for area in areas:
+        for alias_key, label in list_area_names(area):
+            alias = aliases.setdefault(
+                (alias_key, area.currency, area.town_key),
+                {**area._mapping, "alias_key": alias_key, "label": label, "listing_count": 0},
+            )
+            alias["listing_count"] += area.listing_count
+    await session.execute(delete(AreaAlias))
+    if aliases:
+        await session.execute(
+            insert(AreaAlias).execution_options(render_nulls=True), list(aliases.values())
+        )

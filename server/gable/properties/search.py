@@ -1,0 +1,98 @@
+"""The listings feed. A result set has one currency, so prices are always comparable."""
+
+from typing import Any
+
+from sqlalchemy import Row, Select, false, func, literal, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from gable.properties.areas import choose_currency, create_area_key, find_aliases
+from gable.properties.cursors import Cursor, SortKeys
+from gable.properties.filters import create_filter_conditions, validate_price_range
+from gable.properties.models import AreaAlias, Currency, Property
+from gable.properties.priorities import create_match_score
+from gable.properties.schemas import FeedQuery, Listing, ListingPage
+from gable.regions.types import Region
+
+# Counting stops here, so that its cost does not grow with the feed.
+MAX_TOTAL_COUNT = 1000
+
+LISTING_COLUMNS = [getattr(Property, name) for name in Listing.model_fields]
+
+
+def select_matching_ids(
+    query: FeedQuery, *, currency: Currency, aliases: list[AreaAlias]
+) -> Select[Any]:
+    statement = select(Property.id).where(
+        *create_filter_conditions(
+            currency=literal(currency),
+            area_key=literal(create_area_key(query.area) if query.area else None),
+            min_price=literal(query.min_price),
+            max_price=literal(query.max_price),
+            min_beds=literal(query.beds),
+            property_type=literal(query.type),
+        )
+    )
+    if not query.area:
+        return statement
+    # Implied by the area condition, but turns it into an index range.
+    town_keys = [alias.town_key for alias in aliases if alias.currency == currency]
+    return statement.where(Property.town_key.in_(town_keys) if town_keys else false())
+
+
+def force_index(statement: Select[Any], query: FeedQuery, *, is_by_price: bool) -> Select[Any]:
+    """Given a price range, the optimizer may otherwise pick an index that is not covering."""
+    name = f"ix_feed{'_town' if query.area else ''}_{'price' if is_by_price else 'date'}"
+    return statement.with_hint(Property, f"FORCE INDEX ({name})")
+
+
+def get_sort_keys(query: FeedQuery) -> SortKeys:
+    if query.sort in ("price_asc", "price_desc"):
+        return {"price": Property.price, "id": Property.id}
+    date_keys: SortKeys = {"listed_at": Property.listed_at, "id": Property.id}
+    if query.sort == "best_match" and query.priority_ids:
+        return {"score": create_match_score(query.priority_ids), **date_keys}
+    return date_keys
+
+
+async def load_page_rows(
+    session: AsyncSession, matching_ids: Select[Any], query: FeedQuery
+) -> list[Row[*tuple[Any, ...]]]:
+    """Returns one row more than `query.limit` when a further page exists."""
+    sort_keys, is_ascending = get_sort_keys(query), query.sort == "price_asc"
+    ordering = [column.asc() if is_ascending else column.desc() for column in sort_keys.values()]
+    page_ids = force_index(matching_ids, query, is_by_price="price" in sort_keys)
+    if query.cursor:
+        cursor = Cursor.decode(query.cursor)
+        page_ids = page_ids.where(cursor.create_condition(sort_keys, is_ascending=is_ascending))
+    page = page_ids.order_by(*ordering).limit(query.limit + 1).subquery()
+    score = sort_keys.get("score", literal(0)).label("score")
+    statement = select(*LISTING_COLUMNS, score).join(page, page.c.id == Property.id)
+    return list(await session.execute(statement.order_by(*ordering)))
+
+
+async def count_listings(session: AsyncSession, matching_ids: Select[Any], query: FeedQuery) -> int:
+    """Returns `MAX_TOTAL_COUNT + 1` for any larger count."""
+    counted_ids = force_index(matching_ids, query, is_by_price=True).limit(MAX_TOTAL_COUNT + 1)
+    return await session.scalar(select(func.count()).select_from(counted_ids.subquery())) or 0
+
+
+async def search_listings(
+    session: AsyncSession, *, query: FeedQuery, region: Region | None
+) -> ListingPage:
+    validate_price_range(query.min_price, query.max_price)
+    aliases = await find_aliases(session, create_area_key(query.area)) if query.area else []
+    currency = query.currency or choose_currency(aliases, region=region)
+    matching_ids = select_matching_ids(query, currency=currency, aliases=aliases)
+
+    rows = await load_page_rows(session, matching_ids, query)
+    page_rows, has_next_page = rows[: query.limit], len(rows) > query.limit
+    match_count = len(rows)
+    if has_next_page and not query.cursor:
+        match_count = await count_listings(session, matching_ids, query)
+    return ListingPage(
+        items=[Listing.model_validate(row._asdict()) for row in page_rows],
+        next_cursor=Cursor.model_validate(page_rows[-1]).encode() if has_next_page else None,
+        currency=currency,
+        total_count=None if query.cursor else min(match_count, MAX_TOTAL_COUNT),
+        is_count_capped=match_count > MAX_TOTAL_COUNT,
+    )
