@@ -1,48 +1,35 @@
-from dataclasses import dataclass
-from uuid import UUID, uuid4
+from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from gable.push.gateway import NotificationKind, PushGateway
+from gable.push.factory import create_push_gateway
+from gable.push.gateway import NewNotification, PushGateway
 
 
-@dataclass(frozen=True)
-class SentNotification:
-    id: UUID
-    user_id: UUID
-    kind: NotificationKind
-    title: str
-    body: str
-    route: str
-
-
-class FakePushGateway:
+class FakePushGateway(PushGateway):
     """Records calls in memory."""
 
     def __init__(self) -> None:
-        self.user_ids_by_token: dict[str, UUID] = {}
-        self.sent: list[SentNotification] = []
+        self.user_ids_by_token: dict[UUID, UUID] = {}
+        self.sent: list[NewNotification] = []
         self.cancelled_ids: list[UUID] = []
 
-    async def register(self, session: AsyncSession, *, user_id: UUID, token: str) -> None:
+    async def register(
+        self, session: AsyncSession, *, user_id: UUID, auth_session_id: UUID, token: UUID
+    ) -> None:
         self.user_ids_by_token[token] = user_id
 
-    async def send(
-        self,
-        session: AsyncSession,
-        *,
-        user_id: UUID,
-        kind: NotificationKind,
-        title: str,
-        body: str,
-        route: str,
-    ) -> UUID | None:
-        self.sent.append(SentNotification(uuid4(), user_id, kind, title, body, route))
-        return self.sent[-1].id
+    async def send_many(
+        self, session: AsyncSession, *, notifications: Sequence[NewNotification]
+    ) -> list[UUID]:
+        self.sent += notifications
+        return [notification.id for notification in notifications]
 
     async def cancel(self, session: AsyncSession, *, notification_id: UUID) -> None:
         self.cancelled_ids.append(notification_id)
 
 
 def create_dev_push_gateway() -> PushGateway:
-    return FakePushGateway()
+    """The production gateway needs no vendor, so the dev server delivers to the app for real."""
+    return create_push_gateway()

@@ -12,7 +12,7 @@ from gable.places.parser import Postcode, normalise_name, parse_names, parse_pos
 
 HOME_REGION_WEIGHT = 5
 IRISH_REGIONS = frozenset({"ireland", "northern_ireland"})
-LANDMARK_POPULATION_EXPONENT = 0.45
+LANDMARK_POPULATION_EXPONENT = 0.33
 MAX_PARENT_DISTANCE_METRES = 80_000
 MAX_SUGGESTIONS = 3
 MIN_ALTERNATIVE_DISTANCE_METRES = 5_000

@@ -1,7 +1,6 @@
-from typing import cast
-
 from gable.push.gateway import PushGateway
+from gable.push.stored_gateway import StoredPushGateway
 
 
 def create_push_gateway() -> PushGateway:
-    return cast(PushGateway, None)
+    return StoredPushGateway()
