@@ -1,6 +1,10 @@
 """Creates and fills the database of a development server."""
 
-from sqlalchemy import ColumnElement, inspect, select, text
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from uuid import uuid4
+
+from sqlalchemy import ColumnElement, inspect, make_url, select, text
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from dev.logins import LOGINS
@@ -15,6 +19,7 @@ from dev.samples import (
     professionals,
     users,
 )
+from gable.config import Settings
 from gable.context import AppContext
 from gable.database import create_database_engine, parse_database_url
 from gable.migrations import migrate_database
@@ -46,6 +51,19 @@ async def create_database(database_url: str) -> None:
 
 async def drop_database(database_url: str) -> None:
     await execute_database_statement(database_url, "DROP DATABASE IF EXISTS {name}")
+
+
+@asynccontextmanager
+async def create_temporary_database() -> AsyncIterator[str]:
+    """Yield the URL of an empty database on the server at `DATABASE_URL`, then drop it."""
+    url = make_url(Settings().database_url)
+    url = url.set(database=f"{url.database}_test_{uuid4().hex[:8]}")
+    database_url = url.render_as_string(hide_password=False)
+    await create_database(database_url)
+    try:
+        yield database_url
+    finally:
+        await drop_database(database_url)
 
 
 async def has_user(engine: AsyncEngine, *conditions: ColumnElement[bool]) -> bool:

@@ -5,10 +5,9 @@ from uuid import uuid4
 
 import pytest
 from httpx2 import ASGITransport, AsyncClient
-from sqlalchemy import make_url
 from websockets.asyncio.client import connect
 
-from dev.database import create_database, drop_database
+from dev.database import create_temporary_database
 from dev.logins import create_onboarded_user
 from dev.mail import FakeMailer
 from dev.push import FakePushGateway
@@ -29,12 +28,8 @@ from tests.support import Socket, UserClient, run_server
 @pytest.fixture(scope="session")
 async def database_url():
     """A database per test process, on the server at `DATABASE_URL`."""
-    url = make_url(Settings().database_url)
-    url = url.set(database=f"{url.database}_test_{uuid4().hex[:8]}")
-    test_database_url = url.render_as_string(hide_password=False)
-    await create_database(test_database_url)
-    yield test_database_url
-    await drop_database(test_database_url)
+    async with create_temporary_database() as url:
+        yield url
 
 
 @pytest.fixture(scope="session")

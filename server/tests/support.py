@@ -99,8 +99,3 @@ def record_queries(engine):
 
 def list_stored_files(context):
     return [path for path in context.settings.storage_directory.rglob("*") if path.is_file()]
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]

@@ -4,8 +4,8 @@ from email import message_from_bytes, policy
 import pytest
 from aiosmtpd.controller import Controller
 
+from benchmarks.harness import find_free_port
 from gable.mail import SmtpMailer
-from tests.support import find_free_port
 
 EMAIL = "priya@example.com"
 

@@ -4,11 +4,12 @@ from httpx2 import ASGITransport, AsyncClient
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from benchmarks.harness import find_free_port
 from gable.body_limits import UploadRoute
 from gable.database import create_database_engine
 from gable.error_handlers import MEGABYTE
 from gable.main import create_app
-from tests.support import UserClient, find_free_port
+from tests.support import UserClient
 
 MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=x"}
 
