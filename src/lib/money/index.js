@@ -17,6 +17,6 @@ export * from './parse';
 export { buildPaymentTimeline } from './paymentTimeline';
 export { calculateResults } from './results';
 export * from './scenario';
-export { calculateGrossYield, calculateStress, MAX_RATE_RISE } from './stress';
+export { calculateGrossYield, calculateStress, MAX_RATE_RISE, RATE_RISES } from './stress';
 export { calculateTaxNotes } from './taxNotes';
 export { calculateTransferTax } from './transferTax';

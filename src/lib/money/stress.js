@@ -9,7 +9,7 @@ import { findLargestInteger } from './binarySearch';
 import { formatTrimmed, ONE, parseDecimal } from './decimal';
 import { assessPayment, calculateMonthlyPayment } from './mortgage';
 
-const RATE_RISES = [0, 1, 2, 3];
+export const RATE_RISES = [0, 1, 2, 3];
 export const MAX_RATE_RISE = RATE_RISES[RATE_RISES.length - 1];
 
 const BASIS_POINT = ONE / 100n;

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, Column, Disclaimer } from '../../../components/ui';
+import { useServices } from '../../../services/ServicesContext';
+import { describeRules } from '../describeCosts';
+
+export function RulesSource({ rules }) {
+  const { t } = useTranslation('money');
+  const { links } = useServices();
+  return (
+    <Column gap="none">
+      <Disclaimer>{describeRules(rules, t)}</Disclaimer>
+      {rules.authorityUrl && (
+        <Button
+          isCompact
+          role="link"
+          variant="text"
+          trailingIcon="open-outline"
+          title={t('tax.source', { authority: rules.authorityName })}
+          onPress={() => links.openWebPage(rules.authorityUrl)}
+        />
+      )}
+    </Column>
+  );
+}
