@@ -43,7 +43,8 @@ test('editing the middle of a price keeps the caret in place', async ({ page }) 
   const priceField = await fillNumberField(page, 'Property price', '300000');
 
   await priceField.click();
-  for (const key of ['Home', 'ArrowRight', 'Delete', 'Delete', '2', '5']) await priceField.press(key);
+  for (const key of ['Home', 'ArrowRight', 'Delete', 'Delete', '2', '5'])
+    await priceField.press(key);
   await priceField.blur();
 
   await expect(priceField).toHaveValue('325,000');

@@ -3,7 +3,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
 
 /** Opens the Money tab on `tool`, with `budget` and `scenarios` on the server. */
-export async function renderMoney({ tool = 'costs', budget = {}, scenarios = {}, ...options } = {}) {
+export async function renderMoney({
+  tool = 'costs',
+  budget = {},
+  scenarios = {},
+  ...options
+} = {}) {
   const records = { budget: { current: budget }, scenario: scenarios, ...options.records };
   const app = await renderApp({ ...options, path: `/money?tool=${tool}`, records });
   await screen.findByTestId('hero-figure');

@@ -1,1 +1,7 @@
-export const moneyRoutes = {};
+import { CompareScenariosScreen } from '../../screens/Money/Scenarios/CompareScenariosScreen';
+import { SituationScreen } from '../../screens/Money/SituationScreen';
+
+export const moneyRoutes = {
+  Situation: { component: SituationScreen, path: 'money/situation' },
+  CompareScenarios: { component: CompareScenariosScreen },
+};

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useBudgetForm } from '../../components/budgetForm';
+import { SyncNotices } from '../../components/SyncNotices';
 import { Disclaimer, IconButton, Screen, SegmentedControl, TabHeader } from '../../components/ui';
 import { SPACING } from '../../constants/theme';
 import { calculateResults } from '../../lib/money';
@@ -19,6 +20,8 @@ import { SharePdfButton } from './SharePdfButton';
 
 const TOOL_NAMES = [...Object.keys(CALCULATORS), 'schemes'];
 const NO_RESULTS = { costs: null, stress: null, affordability: null };
+
+const isMoneyMutation = ({ entity }) => entity === 'budget' || entity === 'scenario';
 
 /** Any invalid entry blanks every result, since all tools read and save the one budget. */
 function useResults({ budget, rules, isValid }) {
@@ -89,6 +92,7 @@ export function MoneyScreen({ navigation, route }) {
         value={tool}
         onChange={selectTool}
       />
+      <SyncNotices filter={isMoneyMutation} />
       {calculator ? (
         <>
           <InlineHero isHidden={pinning.isPinned} onLayout={pinning.handleHeroLayout}>

@@ -20,7 +20,11 @@ import { IncomeFields } from './IncomeFields';
 
 function BudgetSwitch({ form, name, ...props }) {
   return (
-    <SwitchRow value={form.budget[name]} onChange={(value) => form.setValue(name, value)} {...props} />
+    <SwitchRow
+      value={form.budget[name]}
+      onChange={(value) => form.setValue(name, value)}
+      {...props}
+    />
   );
 }
 

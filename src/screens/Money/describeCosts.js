@@ -81,5 +81,7 @@ export function describeTimelineStep(step, timeline, { rules, t }) {
 /** Says when the rules were checked and what they leave out. */
 export function describeRules({ checkedOn, taxName }, t) {
   const date = checkedOn && formatDate(parseISO(checkedOn), 'd MMMM yyyy');
-  return [date && t('tax.checkedOn', { taxName, date }), t('costs.scope')].filter(Boolean).join(' ');
+  return [date && t('tax.checkedOn', { taxName, date }), t('costs.scope')]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -51,7 +51,13 @@ function Bar({ width, markerX, isLimiting }) {
       <Rect {...bar} width={`${FULL_WIDTH_PCT}%`} fill={colors.surfaceMuted} />
       <Rect {...bar} width={width} fill={isLimiting ? colors.chartDeposit : colors.accentBorder} />
       {markerX && (
-        <Rect x={markerX} width={MARKER_WIDTH} height={CHART_HEIGHT} rx={1} fill={colors.foreground} />
+        <Rect
+          x={markerX}
+          width={MARKER_WIDTH}
+          height={CHART_HEIGHT}
+          rx={1}
+          fill={colors.foreground}
+        />
       )}
     </Svg>
   );

@@ -32,7 +32,12 @@ function FeesSection({ form }) {
           names={['legalFee', 'surveyFee', 'movingCost']}
           hint={hints.filter(Boolean).join(' ')}
         />
-        <BudgetField form={form} name="otherCosts" placeholder="0" hint={t('costs.otherCostsHint')} />
+        <BudgetField
+          form={form}
+          name="otherCosts"
+          placeholder="0"
+          hint={t('costs.otherCostsHint')}
+        />
       </Card>
     </>
   );

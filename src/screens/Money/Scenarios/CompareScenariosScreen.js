@@ -32,7 +32,9 @@ export function CompareScenariosScreen({ route }) {
     );
   }
   return (
-    <ListScreen header={<Header title={t('scenarios.compareCount', { count: scenarios.length })} />}>
+    <ListScreen
+      header={<Header title={t('scenarios.compareCount', { count: scenarios.length })} />}
+    >
       <CompareTable
         {...buildScenarioComparison(scenarios, { t, formatMoney, buyer, rulesByRegion })}
         footer={<Disclaimer>{`${t('comparison.note')} ${t('common:disclaimer')}`}</Disclaimer>}

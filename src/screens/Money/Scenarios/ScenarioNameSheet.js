@@ -29,7 +29,9 @@ export function ScenarioNameSheet({ title, initialName, onSubmit, onClose }) {
         label={t('scenarios.name')}
         placeholder={t('scenarios.nameRequired')}
         value={text}
-        error={isTooLong ? t('scenarios.nameTooLong', { count: MAX_SCENARIO_NAME_LENGTH }) : undefined}
+        error={
+          isTooLong ? t('scenarios.nameTooLong', { count: MAX_SCENARIO_NAME_LENGTH }) : undefined
+        }
         autoFocus
         selectTextOnFocus
         enterKeyHint="done"

@@ -14,7 +14,9 @@ function describeInputs({ tool, price, depositPct, createdAt }, { t, format }) {
   return [
     tool !== 'afford' && format(price),
     t('scenarios.depositSummary', { percent: formatPercent(depositPct) }),
-    isToday(date) ? t('scenarios.today') : formatDate(date, isThisYear(date) ? 'd MMM' : 'd MMM yyyy'),
+    isToday(date)
+      ? t('scenarios.today')
+      : formatDate(date, isThisYear(date) ? 'd MMM' : 'd MMM yyyy'),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -14,7 +14,11 @@ export function useScenarioActions() {
   const storedBudget = useSelector(selectStoredBudget);
 
   function offerUndo(message, undoAction) {
-    showToast({ message, actionLabel: t('common:actions.undo'), onAction: () => dispatch(undoAction) });
+    showToast({
+      message,
+      actionLabel: t('common:actions.undo'),
+      onAction: () => dispatch(undoAction),
+    });
   }
 
   return {

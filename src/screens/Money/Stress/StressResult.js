@@ -19,7 +19,10 @@ function describeLimit(stress, t) {
     return [t('stress.overLimitToday'), t(`stress.${detailKey}`, { rate })];
   }
   const detailKey = isPositive(headroomPoints) ? 'headroom' : 'noHeadroom';
-  return [t('stress.limitReachedAt', { rate }), t(`stress.${detailKey}`, { points: headroomPoints })];
+  return [
+    t('stress.limitReachedAt', { rate }),
+    t(`stress.${detailKey}`, { points: headroomPoints }),
+  ];
 }
 
 /** Keeps its shape while `stress` is null. */

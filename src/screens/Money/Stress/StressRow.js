@@ -72,7 +72,9 @@ export function StressRow({ budget, risePoints, row = {} }) {
               : describeRateRise(risePoints, t)
           }
           value={
-            increase && risePoints > 0 ? t('stress.increase', { amount: formatPence(increase) }) : null
+            increase && risePoints > 0
+              ? t('stress.increase', { amount: formatPence(increase) })
+              : null
           }
         />
         {budget.takeHomePay && budget.otherSpending && (

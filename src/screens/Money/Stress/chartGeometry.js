@@ -27,7 +27,9 @@ function listTicks(min, max) {
 
 function findCrossingRate({ rows, limitCrossing }) {
   const rate = Number(limitCrossing?.ratePct);
-  return rate > 0 && Math.abs(rate - Number(rows[0].ratePct)) <= MAX_CROSSING_DISTANCE ? rate : null;
+  return rate > 0 && Math.abs(rate - Number(rows[0].ratePct)) <= MAX_CROSSING_DISTANCE
+    ? rate
+    : null;
 }
 
 function sampleCurve(budget, { loan, rows }, crossingRate) {
