@@ -3,7 +3,7 @@
 from string import Template
 
 from gable.ask.engine import DISCLAIMER, Answer, ProfessionalKind, Question
-from gable.ask.intent import asks_for_personal_advice, find_named_professional, find_named_region
+from gable.ask.intents import asks_for_personal_advice, find_named_professional, find_named_region
 from gable.ask.placeholders import build_placeholders
 from gable.ask.retrieval import Match, TopicRetriever
 from gable.ask.text_analysis import split_words

@@ -25,6 +25,8 @@ ZIPF_FREQUENCIES, TERM_WEIGHTS = (3.0, 6.5), (3.0, 1.0)
 # A term this rare that the topic's phrasings contain is jargon, which identifies the subject.
 MIN_JARGON_WEIGHT = 2.7
 ANSWER_ONLY_COVERAGE = 0.6
+# Without a cap, the background in a long question would outweigh the words of its topic.
+MAX_WEIGHT_TO_COVER = 16
 MIN_DOMAIN_COVERAGE, MIN_AMBIGUOUS_COVERAGE, MIN_OTHER_COVERAGE = 0.25, 0.45, 0.7
 MAX_RELATED_COUNT, MIN_RELATED_SCORE_RATIO = 2, 0.6
 
@@ -118,14 +120,16 @@ class TopicRetriever:
         answer_scores = self._answer_index.score_terms(terms)
         bigram_scores = self._bigram_index.score_terms(sorted(set(build_bigrams(term_sequence))))
         term_coverages = np.maximum(phrasing_scores > 0, ANSWER_ONLY_COVERAGE * (answer_scores > 0))
-        coverages = np.average(term_coverages, axis=0, weights=weights)
+        coverages = weights @ term_coverages / min(weights.sum(), MAX_WEIGHT_TO_COVER)
         scores = weights @ (phrasing_scores + ANSWER_WEIGHT * answer_scores)
         scores += BIGRAM_WEIGHT * bigram_scores.sum(axis=0)
         return scores * (1 + coverages), coverages
 
     def _get_min_coverage(self, topic_index: int, weight_by_term: dict[str, float]) -> float:
         """The less a question's words suggest home buying, the more of them must match."""
-        rare_terms = [term for term, weight in weight_by_term.items() if weight >= MIN_JARGON_WEIGHT]
+        rare_terms = [
+            term for term, weight in weight_by_term.items() if weight >= MIN_JARGON_WEIGHT
+        ]
         has_jargon = self._phrasing_index.score_terms(rare_terms)[:, topic_index].any()
         if has_jargon or not self._domain_terms.isdisjoint(weight_by_term):
             return MIN_DOMAIN_COVERAGE

@@ -1,18 +1,18 @@
 """Turns text into index terms: spelling correction, stemming, synonyms and stop words."""
 
 import re
-import tomllib
 import unicodedata
 from collections import Counter
 from collections.abc import Iterable, Iterator
-from pathlib import Path
 
 import Stemmer
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 from wordfreq import zipf_frequency
 
-VOCABULARY = tomllib.loads((Path(__file__).parent / "vocabulary.toml").read_text(encoding="utf-8"))
+from gable.ask.data_files import ASK_DIRECTORY, read_toml
+
+VOCABULARY = read_toml(ASK_DIRECTORY / "vocabulary.toml")
 WORD_PATTERN = re.compile(r"[^\W_]+")
 # "£1,500", "350k", "20 grand" and "280000" all become `AMOUNT_WORD`.
 AMOUNT_PATTERN = re.compile(r"[£€][\d,.]+k?|\b\d[\d.]* ?(?:k|grand)\b|\b\d+(?:,\d{3})+|\d{5,}")

@@ -1,15 +1,14 @@
 """Gable's guide: one topic per file under `guide/`. docs/ask.md describes the format."""
 
-import tomllib
-from pathlib import Path
-from typing import Annotated, Any
+from typing import Annotated
 
 from pydantic import BaseModel, ConfigDict, Field
 
+from gable.ask.data_files import ASK_DIRECTORY, read_toml
 from gable.ask.engine import ProfessionalKind
 from gable.regions.types import REGIONS, Region
 
-GUIDE_DIRECTORY = Path(__file__).parent / "guide"
+GUIDE_DIRECTORY = ASK_DIRECTORY / "guide"
 
 
 class Topic(BaseModel):
@@ -27,10 +26,6 @@ class Topic(BaseModel):
 
     def get_answer_template(self, region: Region) -> str:
         return self.regional.get(region, self.answer)
-
-
-def read_toml(path: Path) -> dict[str, Any]:
-    return tomllib.loads(path.read_text(encoding="utf-8"))
 
 
 def load_topics() -> list[Topic]:
