@@ -16,8 +16,8 @@ async def set_verification(
 ) -> ProfessionalProfile:
     # Edits of the name and of the profile hold this lock, so the result is what was verified.
     user_id = await session.scalar(select(User.id).where(User.email == email).with_for_update())
-    profile = user_id and await session.get(ProfessionalProfile, user_id)
-    if not profile:
+    profile = await session.get(ProfessionalProfile, user_id) if user_id else None
+    if profile is None:
         raise VerificationError(f"No professional profile has email={email}")
     if verified and not profile.is_complete:
         raise VerificationError(f"The profile of email={email} is incomplete")
