@@ -31,6 +31,13 @@ module.exports = defineConfig([
     plugins: { 'react-native': reactNative },
     rules: {
       'no-console': 'error',
+      'no-restricted-imports': [
+        'error',
+        ...['date-fns', 'date-fns/locale', '@expo/vector-icons'].map((name) => ({
+          name,
+          message: 'Import the one module by its subpath: Metro bundles the whole index.',
+        })),
+      ],
       'react-native/no-inline-styles': 'error',
       'import/no-restricted-paths': [
         'error',

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { array, create, enums, nullable, number, record, string, type, unknown } from 'superstruct';
 
 import { compareMutations } from '../../lib/outbox';
 
@@ -17,35 +17,35 @@ export const DEVICE_PREFIX = 'device/';
 
 export const getUserPrefix = (userId) => `users/${userId}/`;
 
-const fieldsSchema = z.record(z.string(), z.unknown());
+const fieldsSchema = record(string(), unknown());
 
 const DEVICE_SCHEMAS = {
-  user: z.looseObject({ id: z.string() }),
-  themePreference: z.enum(['system', 'light', 'dark']),
+  user: type({ id: string() }),
+  themePreference: enums(['system', 'light', 'dark']),
 };
 
 const USER_SCHEMAS = {
-  records: z.object({ fields: fieldsSchema, editedAtMs: z.number() }),
-  sync: z.object({
-    cursor: z.nullable(z.string()),
-    clockOffsetMs: z.number(),
-    journey: z.nullable(z.looseObject({ owners: z.array(fieldsSchema) })),
+  records: type({ fields: fieldsSchema, editedAtMs: number() }),
+  sync: type({
+    cursor: nullable(string()),
+    clockOffsetMs: number(),
+    journey: nullable(type({ owners: array(fieldsSchema) })),
   }),
-  outbox: z.looseObject({
-    id: z.string(),
-    entity: z.string(),
-    key: z.string(),
+  outbox: type({
+    id: string(),
+    entity: string(),
+    key: string(),
     fields: fieldsSchema,
-    editedAtMs: z.number(),
-    sequence: z.number(),
+    editedAtMs: number(),
+    sequence: number(),
   }),
-  local: z.unknown(),
+  local: unknown(),
 };
 
 /** Returns the value of the JSON `text`, or undefined when it is corrupt. */
 function parseValue(text, schema) {
   try {
-    return schema.parse(JSON.parse(text));
+    return create(JSON.parse(text), schema);
   } catch {
     return undefined;
   }

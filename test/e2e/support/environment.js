@@ -15,6 +15,7 @@ module.exports = {
   SERVER_ENV: {
     DATABASE_URL: databaseUrl.href,
     HOST: '127.0.0.1',
+    LOG_LEVEL: 'WARNING',
     STORAGE_DIRECTORY: path.join(os.tmpdir(), `gable-e2e-${API_PORT}`),
   },
 };
