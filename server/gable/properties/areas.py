@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.properties.facts import MAX_AREA_LENGTH
 from gable.properties.models import MAX_AREA_LABEL_LENGTH, AreaAlias, Currency, Property
+from gable.properties.schemas import AreaSuggestion
 from gable.regions.service import get_region_rules
 from gable.regions.types import Region
 
@@ -61,7 +62,7 @@ async def list_suggestions(
     statement = (
         select(AreaAlias)
         .where(
-            AreaAlias.label.is_not(None),
+            AreaAlias.is_suggested == true(),
             or_(is_prefix, AreaAlias.alias_key.contains(f" {key}")) if key else is_town,
         )
         .order_by(
@@ -76,12 +77,28 @@ async def list_suggestions(
     return list(await session.scalars(statement))
 
 
-def list_area_names(area: Row[*tuple[Any, ...]]) -> Iterator[tuple[str, str | None]]:
-    """Yield `(alias_key, label)` for each name that `create_filter_conditions` matches."""
-    yield area.town_key, area.town or area.area
+async def find_exact_match(
+    session: AsyncSession, *, text: str, region: Region | None
+) -> AreaSuggestion | None:
+    aliases = await find_aliases(session, create_area_key(text))
+    currency = choose_currency(aliases, region=region)
+    matches = [alias for alias in aliases if alias.currency == currency]
+    if not matches:
+        return None
+    return AreaSuggestion(
+        label=matches[0].label,
+        region=matches[0].region,
+        currency=currency,
+        listing_count=sum(alias.listing_count for alias in matches),
+    )
+
+
+def list_area_names(area: Row[*tuple[Any, ...]]) -> Iterator[tuple[str, str, bool]]:
+    """Yield `(alias_key, label, is_suggested)` for each name that the area filter matches."""
+    yield area.town_key, area.town or area.area, True
     if area.area_key != area.town_key:
-        yield area.area_key, None
-        yield f"{area.area_key} {area.town_key}", f"{area.area}, {area.town}"
+        yield area.area_key, area.area, False
+        yield f"{area.area_key} {area.town_key}", f"{area.area}, {area.town}", True
 
 
 async def rebuild_aliases(session: AsyncSession) -> None:
@@ -99,14 +116,20 @@ async def rebuild_aliases(session: AsyncSession) -> None:
     )
     aliases: dict[tuple[str, str, str], dict[str, Any]] = {}
     for area in areas:
-        for alias_key, label in list_area_names(area):
+        for alias_key, label, is_suggested in list_area_names(area):
             alias = aliases.setdefault(
                 (alias_key, area.currency, area.town_key),
-                {**area._mapping, "alias_key": alias_key, "label": label, "listing_count": 0},
+                {
+                    "alias_key": alias_key,
+                    "currency": area.currency,
+                    "town_key": area.town_key,
+                    "label": label,
+                    "is_suggested": is_suggested,
+                    "region": area.region,
+                    "listing_count": 0,
+                },
             )
             alias["listing_count"] += area.listing_count
     await session.execute(delete(AreaAlias))
     if aliases:
-        await session.execute(
-            insert(AreaAlias).execution_options(render_nulls=True), list(aliases.values())
-        )
+        await session.execute(insert(AreaAlias), list(aliases.values()))

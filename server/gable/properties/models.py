@@ -94,7 +94,8 @@ class AreaAlias(Base):
     town_key: Mapped[str] = mapped_column(
         create_exact_string(MAX_AREA_LENGTH), primary_key=True, index=True
     )
-    # Null for an area's bare name, which is suggested only together with its town.
-    label: Mapped[str | None] = mapped_column(String(MAX_AREA_LABEL_LENGTH))
+    label: Mapped[str] = mapped_column(String(MAX_AREA_LABEL_LENGTH))
+    # False for an area's bare name, which is suggested only together with its town.
+    is_suggested: Mapped[bool]
     region: Mapped[Region] = mapped_column(String(32))
     listing_count: Mapped[int]

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from gable.auth.dependencies import CurrentUser
 from gable.dependencies import Session
 from gable.properties import service
-from gable.properties.areas import list_suggestions
+from gable.properties.areas import find_exact_match, list_suggestions
 from gable.properties.schemas import (
     AreaSuggestionList,
     AreaText,
@@ -31,7 +31,8 @@ async def suggest_areas(
     session: Session, user: CurrentUser, text: AreaText = ""
 ) -> AreaSuggestionList:
     aliases = await list_suggestions(session, text=text, region=user.region)
-    return AreaSuggestionList.model_validate({"items": aliases})
+    exact_match = await find_exact_match(session, text=text, region=user.region)
+    return AreaSuggestionList.model_validate({"items": aliases, "exact_match": exact_match})
 
 
 @router.get("/{property_id}")

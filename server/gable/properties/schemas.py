@@ -75,3 +75,4 @@ class AreaSuggestion(ApiSchema):
 
 class AreaSuggestionList(ApiSchema):
     items: list[AreaSuggestion]
+    exact_match: AreaSuggestion | None = Field(description="The area that the whole text names.")

@@ -175,6 +175,13 @@ async def test_suggests_areas_by_word_prefix(mixed_feed, buyer, text, expected_l
     assert [item["label"] for item in response.json()["items"]] == expected_labels
 
 
+async def test_suggestions_resolve_exact_name_to_its_label_and_currency(mixed_feed, buyer):
+    response = await buyer.get("/properties/areas", params={"text": "dun  laoghaire"})
+
+    exact_match = response.json()["exactMatch"]
+    assert (exact_match["label"], exact_match["currency"]) == ("Dún Laoghaire", "EUR")
+
+
 async def test_suggestion_counts_only_listed_properties(mixed_feed, buyer):
     response = await buyer.get("/properties/areas", params={"text": "Stockport"})
 
