@@ -18,8 +18,6 @@ const FIXED_QUESTIONS = [
 
 export const FINAL_QUESTION_ID = 'final';
 
-export const QUESTION_COUNT = FIXED_QUESTIONS.length + 1;
-
 /** Orders every priority by vote count, then by its earliest vote. */
 function sortByVotes(votes) {
   const countVotes = (priorityId) => votes.filter((vote) => vote === priorityId).length;
