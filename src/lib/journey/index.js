@@ -1,3 +1,4 @@
+export * from './reminders';
 export * from './schedule';
 export * from './stages';
 export * from './taskDraft';

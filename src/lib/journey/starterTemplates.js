@@ -19,7 +19,12 @@ const BUDGETING_TEMPLATES = [
 
 const MORTGAGE_TEMPLATES = [
   { slug: 'gather_documents', isCashPurchase: false, tool: 'documents' },
-  { slug: 'get_salary_certificate', regions: ['ireland'], isCashPurchase: false, tool: 'documents' },
+  {
+    slug: 'get_salary_certificate',
+    regions: ['ireland'],
+    isCashPurchase: false,
+    tool: 'documents',
+  },
   { slug: 'choose_broker', isCashPurchase: false, tool: 'brokers' },
   { slug: 'get_agreement_in_principle', regions: UK_REGIONS, isCashPurchase: false },
   { slug: 'get_approval_in_principle', regions: ['ireland'], isCashPurchase: false },
@@ -37,6 +42,7 @@ const SEARCHING_TEMPLATES = [
   { slug: 'read_home_report', regions: ['scotland'] },
   { slug: 'check_sold_prices', regions: ['ireland'] },
   { slug: 'compare_homes', tool: 'savedHomes' },
+  { slug: 'book_second_viewing' },
   { slug: 'check_licensing', isInvestor: true },
   { slug: 'make_offer', regions: CONVEYANCING_REGIONS, tool: 'savedHomes' },
   { slug: 'note_interest', regions: ['scotland'], tool: 'chats' },
@@ -57,7 +63,12 @@ const LEGAL_TEMPLATES = [
   { slug: 'review_title_burdens', regions: ['scotland'], tool: 'chats' },
   { slug: 'agree_entry_date', regions: ['scotland'] },
   { slug: 'review_title_planning', regions: ['ireland'], tool: 'chats' },
-  { slug: 'arrange_mortgage_protection', regions: ['ireland'], isCashPurchase: false, isInvestor: false },
+  {
+    slug: 'arrange_mortgage_protection',
+    regions: ['ireland'],
+    isCashPurchase: false,
+    isInvestor: false,
+  },
   { slug: 'decide_ownership', regions: CONVEYANCING_REGIONS, tool: 'chats' },
   { slug: 'complete_seller_forms', isSelling: true, tool: 'documents' },
 ];
@@ -74,7 +85,12 @@ const SURVEYS_TEMPLATES = [
 
 const CLOSING_TEMPLATES = [
   { slug: 'check_mortgage_offer', regions: UK_REGIONS, isCashPurchase: false, tool: 'documents' },
-  { slug: 'accept_letter_of_offer', regions: ['ireland'], isCashPurchase: false, tool: 'documents' },
+  {
+    slug: 'accept_letter_of_offer',
+    regions: ['ireland'],
+    isCashPurchase: false,
+    tool: 'documents',
+  },
   { slug: 'match_dates', isSelling: true, tool: 'chats' },
   { slug: 'confirm_bank_details' },
   { slug: 'sign_and_pay_deposit', regions: CONVEYANCING_REGIONS },
@@ -120,5 +136,9 @@ export const STARTER_TEMPLATES = [
   CLOSING_TEMPLATES,
   MOVING_IN_TEMPLATES,
 ].flatMap((templates, offset) =>
-  templates.map((template) => ({ ...template, key: `starter.${template.slug}`, stageIndex: offset + 1 })),
+  templates.map((template) => ({
+    ...template,
+    key: `starter.${template.slug}`,
+    stageIndex: offset + 1,
+  })),
 );

@@ -1,7 +1,6 @@
 import { normalizeTaskTitle } from './tasks';
 
 export const MAX_TASK_TITLE_LENGTH = 120;
-export const MAX_TASK_COUNT = 2000;
 
 function isSameInstant(left, right) {
   return left === right || (Boolean(left && right) && Date.parse(left) === Date.parse(right));

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { Avatar, ListCard, ListItem } from '../../components/ui';
+import { selectIsOffline, selectSyncError } from '../../redux/connectionSlice';
+import { selectLatestPartnerRating } from '../../redux/partnerActivity';
+import { useOpenTool } from '../Journey/tools';
+
+const selectIsSynced = (state) => !selectIsOffline(state) && !selectSyncError(state);
+
+export function PartnerStatus({ partner: { displayName: name } }) {
+  const { t } = useTranslation('dashboard');
+  const openTool = useOpenTool();
+  const isSynced = useSelector(selectIsSynced);
+  const rating = useSelector(selectLatestPartnerRating);
+
+  function getSubtitle() {
+    if (!isSynced) return t('partner.pending');
+    if (!rating) return t('partner.shared');
+    return t('partner.rating', { name, address: rating.home.address, count: rating.value });
+  }
+
+  return (
+    <ListCard>
+      <ListItem
+        leading={<Avatar tone="warning" name={name} />}
+        title={t(isSynced ? 'partner.synced' : 'partner.linked', { name })}
+        subtitle={getSubtitle()}
+        onPress={() => openTool(rating ? 'savedHomes' : 'partner')}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,157 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  BottomSheet,
+  Button,
+  Column,
+  Divider,
+  Row,
+  SwitchRow,
+  Text,
+  TextField,
+} from '../../components/ui';
+import { useNow } from '../../hooks/useNow';
+import { useReminderPermission } from '../../hooks/useReminderPermission';
+import { getDefaultReminderDate } from '../../lib/journey';
+import { DueDateField } from './DueDateField';
+import { PermissionNotice } from './PermissionNotice';
+import { ReminderPicker } from './ReminderPicker';
+import { TOOLS, useOpenTool } from './tools';
+import { useTaskActions } from './useTaskActions';
+import { useTaskForm } from './useTaskForm';
+
+function TaskShortcuts({ task, onOpenTool, onToggleDone }) {
+  const { t } = useTranslation('journey');
+  return (
+    <Row wrap gap="sm">
+      {task.tool && (
+        <Button
+          isCompact
+          variant="tinted"
+          icon={TOOLS[task.tool].icon}
+          title={t(`tools.${task.tool}`)}
+          onPress={onOpenTool}
+          style={styles.shortcut}
+        />
+      )}
+      <Button
+        isCompact
+        variant="tinted"
+        icon={task.done ? 'arrow-undo-outline' : 'checkmark'}
+        title={t(task.done ? 'task.markOpen' : 'task.markDone')}
+        onPress={onToggleDone}
+        style={styles.shortcut}
+      />
+    </Row>
+  );
+}
+
+function ReminderField({ form, now, isTaskDone }) {
+  const { t } = useTranslation('journey');
+  const permission = useReminderPermission();
+  const { remindAt } = form.draft;
+  const changeReminder = (date) => form.updateDraft({ remindAt: date?.toISOString() ?? null });
+
+  function toggleReminder(isOn) {
+    changeReminder(isOn ? getDefaultReminderDate(now) : null);
+    if (isOn) permission.requestPermission();
+  }
+
+  return (
+    <Column gap="sm">
+      <SwitchRow
+        icon="alarm-outline"
+        label={t('reminder.toggle')}
+        value={Boolean(remindAt)}
+        onChange={toggleReminder}
+      />
+      {remindAt && (
+        <>
+          <ReminderPicker
+            value={new Date(remindAt)}
+            now={now}
+            isTaskDone={isTaskDone}
+            error={form.reminderError}
+            onChange={changeReminder}
+          />
+          <PermissionNotice permission={permission} />
+        </>
+      )}
+    </Column>
+  );
+}
+
+/** Edits `task`, or adds a task to `stageIndex` when `task` is undefined. */
+export function TaskSheet({ task, stageIndex, onClose }) {
+  const { t } = useTranslation('journey');
+  const now = useNow();
+  const form = useTaskForm(task, now);
+  const { addTask, updateTask, deleteTask } = useTaskActions();
+  const openTool = useOpenTool();
+
+  function saveTask({ extraFields, onSaved } = {}) {
+    form.submitDraft((fields) => {
+      if (task) updateTask(task.key, { ...fields, ...extraFields });
+      else addTask({ ...fields, stageIndex });
+      onClose();
+      onSaved?.();
+    });
+  }
+
+  function handleDelete() {
+    onClose();
+    deleteTask(task.key);
+  }
+
+  return (
+    <BottomSheet
+      title={t(task ? 'task.editTitle' : 'task.addTitle')}
+      hasUnsavedChanges={form.hasChanges}
+      onClose={onClose}
+      footer={
+        <>
+          <Button title={t('task.save')} onPress={() => saveTask()} />
+          {task && (
+            <Button
+              isCompact
+              variant="dangerText"
+              icon="trash-outline"
+              title={t('task.delete')}
+              onPress={handleDelete}
+            />
+          )}
+        </>
+      }
+    >
+      <TextField
+        label={t('task.titleLabel')}
+        placeholder={t('task.titlePlaceholder')}
+        value={form.draft.title}
+        error={form.titleError}
+        autoFocus={!task}
+        returnKeyType="done"
+        onChangeText={(title) => form.updateDraft({ title })}
+      />
+      {task?.hint && <Text color="foregroundMuted">{task.hint}</Text>}
+      {task && (
+        <TaskShortcuts
+          task={task}
+          onOpenTool={() => saveTask({ onSaved: () => openTool(task.tool) })}
+          onToggleDone={() => saveTask({ extraFields: { done: !task.done } })}
+        />
+      )}
+      <ReminderField form={form} now={now} isTaskDone={task?.done} />
+      <Column gap="none">
+        <Divider />
+        <DueDateField
+          value={form.draft.dueAt}
+          now={now}
+          onChange={(dueAt) => form.updateDraft({ dueAt })}
+        />
+      </Column>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({ shortcut: { flexGrow: 1, flexShrink: 1 } });

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+
+const toTab = (screen, params) => ({ name: 'Tabs', params: { screen, params } });
+const toMoneyTool = (tool) => toTab('Money', { tool });
+const toDirectory = (kind) => ({ name: 'Professionals', params: { kind } });
+
+/** The destinations that a starter template's `tool` and the Home tiles refer to. */
+export const TOOLS = {
+  afford: { icon: 'wallet-outline', route: toMoneyTool('afford') },
+  costs: { icon: 'calculator-outline', route: toMoneyTool('costs') },
+  stress: { icon: 'trending-up-outline', route: toMoneyTool('stress') },
+  schemes: { icon: 'ribbon-outline', route: toMoneyTool('schemes') },
+  situation: { icon: 'wallet-outline', route: { name: 'Situation' } },
+  browse: { icon: 'search-outline', route: toTab('Homes', { view: 'browse' }) },
+  savedHomes: { icon: 'heart-outline', route: toTab('Homes', { view: 'saved' }) },
+  quiz: { icon: 'compass-outline', route: { name: 'Quiz' } },
+  alerts: { icon: 'notifications-outline', route: { name: 'Alerts' } },
+  professionals: { icon: 'briefcase-outline', route: { name: 'Professionals' } },
+  brokers: { icon: 'briefcase-outline', route: toDirectory('broker') },
+  lawyers: { icon: 'briefcase-outline', route: toDirectory('lawyer') },
+  surveyors: { icon: 'briefcase-outline', route: toDirectory('surveyor') },
+  chats: { icon: 'chatbubbles-outline', route: { name: 'Chats' } },
+  documents: { icon: 'folder-open-outline', route: { name: 'Documents' } },
+  partner: { icon: 'people-outline', route: { name: 'Partner' } },
+  ask: { icon: 'sparkles-outline', route: { name: 'Ask' } },
+};
+
+export function useOpenTool() {
+  const navigation = useNavigation();
+  return function openTool(toolId) {
+    const { name, params } = TOOLS[toolId].route;
+    if (name === 'Tabs') navigation.popTo(name, params);
+    else navigation.navigate(name, params);
+  };
+}
