@@ -36,3 +36,12 @@ export function parseStages(...patterns) {
   );
   return buildStages(tasks);
 }
+
+/** Returns the records that set `fields` on each default starter task that `predicate` accepts. */
+export function buildStarterRecords(predicate, fields) {
+  return Object.fromEntries(
+    listJourneyTasks()
+      .filter(predicate)
+      .map(({ key }) => [key, fields]),
+  );
+}

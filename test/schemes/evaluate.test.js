@@ -1,16 +1,21 @@
+import fc from 'fast-check';
+
 import englandRules from '../../server/gable/regions/data/england.json';
 import irelandRules from '../../server/gable/regions/data/ireland.json';
 import northernIrelandRules from '../../server/gable/regions/data/northern_ireland.json';
 import scotlandRules from '../../server/gable/regions/data/scotland.json';
 import walesRules from '../../server/gable/regions/data/wales.json';
 import schemes from '../../server/gable/schemes/data/schemes.json';
+import { BUYER_TYPES } from '../../src/constants/profile';
 import { resolveBudget } from '../../src/lib/money';
 import {
   buildSchemeFacts,
   estimateBenefit,
   evaluateSchemes,
   listOpenQuestions,
+  SCHEME_QUESTIONS,
 } from '../../src/lib/schemes';
+import { i18n } from '../../src/locales';
 
 const FIRST_TIME_BUYER = { buyerType: 'first_time', firstPurchase: true };
 
@@ -211,5 +216,74 @@ describe('estimateBenefit', () => {
     const { getBenefit } = evaluateBuyer({ rules: irelandRules, fields: { price } });
 
     expect(getBenefit('help_to_buy_ireland').amounts.amount).toBe(expectedAmount);
+  });
+});
+
+describe('for any buyer', () => {
+  const PROPERTY_OPTIONS = { seed: 1, numRuns: 300 };
+  const amountArbitrary = (max) => fc.option(fc.integer({ min: 1, max }).map(String));
+  const choiceEntries = SCHEME_QUESTIONS.filter(({ options }) => options).map(
+    ({ fact, options }) => [fact, fc.option(fc.constantFrom(...options))],
+  );
+  const optionsArbitrary = fc.record({
+    rules: fc.constantFrom(
+      englandRules,
+      scotlandRules,
+      walesRules,
+      northernIrelandRules,
+      irelandRules,
+    ),
+    buyer: fc.record({ buyerType: fc.constantFrom(...BUYER_TYPES), firstPurchase: fc.boolean() }),
+    fields: fc.record({
+      price: amountArbitrary(900000),
+      income: amountArbitrary(150000),
+      depositPct: fc.constantFrom('0', '5', '10', '40', '100'),
+      isInterestOnly: fc.boolean(),
+    }),
+    answers: fc.record(Object.fromEntries(choiceEntries)),
+  });
+
+  test('every check has a message', () => {
+    const hasMessage = (scheme, { code, outcome, context }) =>
+      code === 'price' && outcome === 'unconfirmed'
+        ? Boolean(scheme.priceNote)
+        : i18n.exists(`schemes:checks.${code}.${outcome}`, { context });
+
+    fc.assert(
+      fc.property(optionsArbitrary, (options) => {
+        const checksWithoutMessage = evaluateBuyer(options).results.flatMap(({ scheme, checks }) =>
+          checks.filter((check) => !hasMessage(scheme, check)),
+        );
+        expect(checksWithoutMessage).toEqual([]);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test('every missing fact has a question', () => {
+    fc.assert(
+      fc.property(optionsArbitrary, (options) => {
+        const { results, openFacts } = evaluateBuyer(options);
+        expect(new Set(openFacts)).toEqual(
+          new Set(results.flatMap(({ missingFacts }) => missingFacts)),
+        );
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test('a scheme excluded without answers stays excluded with any answers', () => {
+    fc.assert(
+      fc.property(optionsArbitrary, (options) => {
+        const excludedIds = listIds(
+          evaluateBuyer({ ...options, answers: {} }).results,
+          'not_eligible',
+        );
+        expect(listIds(evaluateBuyer(options).results, 'not_eligible')).toEqual(
+          expect.arrayContaining(excludedIds),
+        );
+      }),
+      PROPERTY_OPTIONS,
+    );
   });
 });
