@@ -41,6 +41,7 @@ export function useHomeForm(home, fields) {
     entries,
     isDirty: Object.keys(changes).length > 0 || entries.hasInvalidEntry,
     isBlocked: entries.hasInvalidEntry || (hasSubmitted && !isValid),
+    hasVisibleError: fields.some((field) => getError(field) || entries.entryByName[field]?.message),
     getError,
     setValue: (field, value) => setEdits((current) => ({ ...current, [field]: value })),
     submit,

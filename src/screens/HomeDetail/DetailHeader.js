@@ -1,0 +1,62 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SaveHomeButton } from '../../components/SaveHomeButton';
+import { BackButton, createThemedStyles, Text, useTheme } from '../../components/ui';
+import { SPACING } from '../../constants/theme';
+
+/** Floats over the gallery, and becomes a solid bar once the gallery has scrolled away. */
+export function DetailHeader({ home, listing, isFilled }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const insetStyle = { paddingTop: useSafeAreaInsets().top + SPACING.sm };
+
+  // A home added by hand has no listing left to show once it is removed.
+  const handleRemoved = home.isFromFeed ? undefined : () => navigation.goBack();
+
+  return (
+    <View style={[styles.header, insetStyle, isFilled && styles.filled]}>
+      {isFocused && !isFilled && <StatusBar style="light" />}
+      {!isFilled && (
+        <LinearGradient colors={[colors.scrim, colors.transparent]} style={[StyleSheet.absoluteFill, styles.shade]} />
+      )}
+      <BackButton />
+      {isFilled && (
+        <Text variant="headline" align="center" numberOfLines={1} style={styles.title}>
+          {home.address}
+        </Text>
+      )}
+      <SaveHomeButton listing={listing} onRemoved={handleRemoved} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  filled: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.track,
+    backgroundColor: colors.background,
+    pointerEvents: 'auto',
+  },
+  shade: { pointerEvents: 'none' },
+  title: { flex: 1 },
+}));
