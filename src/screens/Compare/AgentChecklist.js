@@ -7,7 +7,11 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 function Question({ text, homeName, onPress }) {
   const { t } = useTranslation('compare');
   return (
-    <Touchable aria-label={`${homeName}, ${text}`} accessibilityHint={t('table.editHint')} onPress={onPress}>
+    <Touchable
+      aria-label={`${homeName}, ${text}`}
+      accessibilityHint={t('table.editHint')}
+      onPress={onPress}
+    >
       <Row gap="sm" style={styles.line}>
         <Icon name="help-circle-outline" color="foregroundMuted" />
         <Text variant="control" weight="regular" style={styles.text}>

@@ -21,7 +21,10 @@ export function CompareScreen({ navigation, route }) {
   return (
     <Screen header={<Header title={t('title')} />}>
       <EmptyState illustration="homes" title={t('tooFew.title')} message={t('tooFew.message')}>
-        <Button title={t('tooFew.action')} onPress={() => returnToHomes(navigation, { view: 'saved' })} />
+        <Button
+          title={t('tooFew.action')}
+          onPress={() => returnToHomes(navigation, { view: 'saved' })}
+        />
       </EmptyState>
     </Screen>
   );

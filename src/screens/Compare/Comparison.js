@@ -53,7 +53,9 @@ export function Comparison({ homes }) {
         footer={<ComparisonFooter comparison={comparison} onEditFields={editCell} />}
         onEditCell={editCell}
       />
-      {editedHome && <CellEditor home={editedHome} fields={cellEdit.fields} onClose={() => setCellEdit(null)} />}
+      {editedHome && (
+        <CellEditor home={editedHome} fields={cellEdit.fields} onClose={() => setCellEdit(null)} />
+      )}
     </ListScreen>
   );
 }

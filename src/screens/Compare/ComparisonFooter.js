@@ -12,7 +12,9 @@ export function ComparisonFooter({ comparison, onEditFields }) {
   const { columns, assumptions, currencyNote } = comparison;
   return (
     <>
-      <RejectedEditsNotice filter={({ key }) => columns.some((column) => key.startsWith(column.key))} />
+      <RejectedEditsNotice
+        filter={({ key }) => columns.some((column) => key.startsWith(column.key))}
+      />
       {currencyNote && <Notice message={currencyNote} />}
       <ListCard>
         <ListItem
@@ -24,7 +26,11 @@ export function ComparisonFooter({ comparison, onEditFields }) {
       </ListCard>
       <SectionHeader title={t('agent.title')} />
       {columns.map((column) => (
-        <AgentChecklist key={column.key} column={column} onAnswer={(field) => onEditFields(column.key, [field])} />
+        <AgentChecklist
+          key={column.key}
+          column={column}
+          onAnswer={(field) => onEditFields(column.key, [field])}
+        />
       ))}
       <Disclaimer />
       {isTermsSheetOpen && <MortgageTermsSheet onClose={() => setIsTermsSheetOpen(false)} />}

@@ -1,28 +1,25 @@
-import { format } from 'date-fns';
-import { useState } from 'react';
+import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, useToast } from '../../components/ui';
+import { IconButton } from '../../components/ui';
+import { usePdfSharing } from '../../hooks/usePdfSharing';
 import { renderComparisonPdf } from '../../lib/compare';
-import { useServices } from '../../services/ServicesContext';
 
 export function ShareComparisonButton({ comparison }) {
   const { t } = useTranslation('compare');
-  const { sharing } = useServices();
-  const showToast = useToast();
-  const [isSharing, setIsSharing] = useState(false);
+  const { sharePdf, isSharing } = usePdfSharing(t('share.failed'));
 
-  async function shareComparison() {
+  function shareComparison() {
     const html = renderComparisonPdf(comparison, { date: format(new Date(), 'd MMMM yyyy'), t });
-    setIsSharing(true);
-    try {
-      await sharing.sharePdf({ html, name: t('share.fileName') });
-    } catch {
-      showToast({ message: t('share.failed') });
-    } finally {
-      setIsSharing(false);
-    }
+    sharePdf({ html, name: t('share.fileName') });
   }
 
-  return <IconButton icon="share-outline" label={t('share.label')} disabled={isSharing} onPress={shareComparison} />;
+  return (
+    <IconButton
+      icon="share-outline"
+      label={t('share.label')}
+      disabled={isSharing}
+      onPress={shareComparison}
+    />
+  );
 }

@@ -17,7 +17,16 @@ export function useComparison(homes) {
   const raters = useSelector(selectRaters);
   const priorityIds = useSelector(selectPriorityIds);
   return useMemo(
-    () => buildComparison(homes, { budget, priceHome, rulesByRegion, raters, priorityIds, t, formatMoney }),
+    () =>
+      buildComparison(homes, {
+        budget,
+        priceHome,
+        rulesByRegion,
+        raters,
+        priorityIds,
+        t,
+        formatMoney,
+      }),
     [homes, budget, priceHome, rulesByRegion, raters, priorityIds, t, formatMoney],
   );
 }

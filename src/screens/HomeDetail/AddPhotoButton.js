@@ -26,7 +26,13 @@ export function AddPhotoButton({ home, isLabelled, onAdded }) {
       ) : (
         <IconButton {...buttonProps} label={t('photos.add')} style={styles.tile} />
       )}
-      {isSheetOpen && <PhotoSourceSheet propertyId={home.id} onAdded={onAdded} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <PhotoSourceSheet
+          propertyId={home.id}
+          onAdded={onAdded}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -5,7 +5,14 @@ import { useSelector } from 'react-redux';
 import { Card, Column, Divider, Notice, Row, Text } from '../../components/ui';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { calculateMonthlyCosts } from '../../lib/homes';
-import { formatPercent, getMagnitude, isCashPurchase, isNegative, isPositive, MAX_RATE_RISE } from '../../lib/money';
+import {
+  formatPercent,
+  getMagnitude,
+  isCashPurchase,
+  isNegative,
+  isPositive,
+  MAX_RATE_RISE,
+} from '../../lib/money';
 import { selectBudget, selectRulesByRegion } from '../../redux/budgetSelectors';
 
 /** `unknownFields` makes the amount a lower bound. */
@@ -16,10 +23,20 @@ function CostLine({ label, amount, unknownFields = [], currency, isTotal = false
   const variant = isTotal ? 'headline' : 'body';
   return (
     <Row accessible spread>
-      <Text variant={variant} color={isTotal ? 'foreground' : 'foregroundMuted'} style={styles.label}>
+      <Text
+        variant={variant}
+        color={isTotal ? 'foreground' : 'foregroundMuted'}
+        style={styles.label}
+      >
         {label}
       </Text>
-      <Text variant={variant} weight={isTotal ? 'bold' : 'medium'} color={color} align="right" style={styles.value}>
+      <Text
+        variant={variant}
+        weight={isTotal ? 'bold' : 'medium'}
+        color={color}
+        align="right"
+        style={styles.value}
+      >
         {isLowerBound ? t('atLeast', { value }) : value}
       </Text>
     </Row>
@@ -33,7 +50,10 @@ function PurchaseLines({ pricing, budget, rules }) {
   return (
     <Column gap="sm">
       <CostLine isTotal label={t('costs.cashNeeded')} amount={pricing.totalCash} />
-      <CostLine label={t('costs.deposit', { percent: formatPercent(budget.depositPct) })} amount={pricing.deposit} />
+      <CostLine
+        label={t('costs.deposit', { percent: formatPercent(budget.depositPct) })}
+        amount={pricing.deposit}
+      />
       <CostLine label={rules.taxShortName} amount={pricing.tax} />
       <CostLine label={t('costs.fees')} amount={pricing.totalFees} />
       {cashBalance !== null && (
@@ -61,7 +81,9 @@ function MonthlyLines({ home, pricing, budget, rules }) {
       {hasMortgage && <CostLine label={paymentLabel} amount={pricing.monthlyPayment} />}
       {hasCharges && <CostLine label={t('rows.charges')} {...charges} />}
       <CostLine label={rules.localTaxName} {...councilTax} />
-      {hasMortgage && <CostLine label={t('rows.stressedTotal', { points: MAX_RATE_RISE })} {...stressedTotal} />}
+      {hasMortgage && (
+        <CostLine label={t('rows.stressedTotal', { points: MAX_RATE_RISE })} {...stressedTotal} />
+      )}
     </Column>
   );
 }

@@ -25,7 +25,14 @@ function CompareButton({ home }) {
     navigation.navigate('Compare', { propertyIds: [home.id, ...otherIds] });
   }
 
-  return <Button variant="tinted" title={t('detail.compare')} onPress={openComparison} style={styles.button} />;
+  return (
+    <Button
+      variant="tinted"
+      title={t('detail.compare')}
+      onPress={openComparison}
+      style={styles.button}
+    />
+  );
 }
 
 export function DetailFooter({ home, listing, pricing }) {
@@ -46,7 +53,12 @@ export function DetailFooter({ home, listing, pricing }) {
       {home.isSaved ? (
         <CompareButton home={home} />
       ) : (
-        <Button variant="tinted" title={t('detail.save')} onPress={() => saveWithinLimit(listing)} style={styles.button} />
+        <Button
+          variant="tinted"
+          title={t('detail.save')}
+          onPress={() => saveWithinLimit(listing)}
+          style={styles.button}
+        />
       )}
       <Button title={t('detail.openInMoney')} onPress={openInMoney} style={styles.button} />
       {confirmation}

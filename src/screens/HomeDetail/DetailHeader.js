@@ -23,7 +23,10 @@ export function DetailHeader({ home, listing, isFilled }) {
     <View style={[styles.header, insetStyle, isFilled && styles.filled]}>
       {isFocused && !isFilled && <StatusBar style="light" />}
       {!isFilled && (
-        <LinearGradient colors={[colors.scrim, colors.transparent]} style={[StyleSheet.absoluteFill, styles.shade]} />
+        <LinearGradient
+          colors={[colors.scrim, colors.transparent]}
+          style={[StyleSheet.absoluteFill, styles.shade]}
+        />
       )}
       <BackButton />
       {isFilled && (

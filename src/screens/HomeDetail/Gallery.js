@@ -28,7 +28,9 @@ function Pager({ home, pictures, size, listRef, onChangeIndex, onResize }) {
       windowSize={3}
       getItemLayout={(_data, index) => ({ index, length: size.width, offset: size.width * index })}
       scrollEventThrottle={SCROLL_THROTTLE_MS}
-      onScroll={({ nativeEvent }) => onChangeIndex(Math.round(nativeEvent.contentOffset.x / size.width))}
+      onScroll={({ nativeEvent }) =>
+        onChangeIndex(Math.round(nativeEvent.contentOffset.x / size.width))
+      }
       onContentSizeChange={onResize}
       renderItem={({ item }) => <HomePicture home={home} picture={item} style={size} />}
     />
@@ -38,7 +40,10 @@ function Pager({ home, pictures, size, listRef, onChangeIndex, onResize }) {
 /** The listing's pictures and the buyers' photos: one large, and all as thumbnails. */
 export function Gallery({ home }) {
   const { width } = useWindowDimensions();
-  const size = { width, height: Math.min(width * HEIGHT_RATIO, MAX_HEIGHT) + useSafeAreaInsets().top };
+  const size = {
+    width,
+    height: Math.min(width * HEIGHT_RATIO, MAX_HEIGHT) + useSafeAreaInsets().top,
+  };
   const pictures = listPictures(home);
   const listRef = useRef(null);
   const [scrolledIndex, setScrolledIndex] = useState(0);
@@ -54,8 +59,19 @@ export function Gallery({ home }) {
       <View style={size}>
         {pictures.length > 0 ? (
           <>
-            <Pager home={home} pictures={pictures} size={size} listRef={listRef} onChangeIndex={setScrolledIndex} onResize={() => showPicture(index)} />
-            <PictureControls picture={pictures[index]} position={index + 1} count={pictures.length} />
+            <Pager
+              home={home}
+              pictures={pictures}
+              size={size}
+              listRef={listRef}
+              onChangeIndex={setScrolledIndex}
+              onResize={() => showPicture(index)}
+            />
+            <PictureControls
+              picture={pictures[index]}
+              position={index + 1}
+              count={pictures.length}
+            />
           </>
         ) : (
           <HomePicture home={home} style={size} />
@@ -64,9 +80,20 @@ export function Gallery({ home }) {
       {(home.isSaved || pictures.length > 1) && (
         <Row gap="sm" style={styles.margin}>
           {pictures.length > 0 && (
-            <Thumbnails home={home} pictures={pictures} selectedIndex={index} onSelect={showPicture} />
+            <Thumbnails
+              home={home}
+              pictures={pictures}
+              selectedIndex={index}
+              onSelect={showPicture}
+            />
           )}
-          {home.isSaved && <AddPhotoButton home={home} isLabelled={pictures.length === 0} onAdded={() => setScrolledIndex(pictures.length)} />}
+          {home.isSaved && (
+            <AddPhotoButton
+              home={home}
+              isLabelled={pictures.length === 0}
+              onAdded={() => setScrolledIndex(pictures.length)}
+            />
+          )}
         </Row>
       )}
       <RejectedPhotoNotice photos={home.photos} style={styles.margin} />

@@ -31,7 +31,9 @@ export function HomeDetail({ home, listing }) {
       footer={<DetailFooter home={home} listing={listing} pricing={pricing} />}
       contentStyle={styles.screen}
       scrollEventThrottle={SCROLL_THROTTLE_MS}
-      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > HEADER_FILL_OFFSET)}
+      onScroll={({ nativeEvent }) =>
+        setIsScrolled(nativeEvent.contentOffset.y > HEADER_FILL_OFFSET)
+      }
     >
       <Gallery home={home} />
       <Column style={styles.content}>

@@ -2,7 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useGetPropertyQuery } from '../../api/properties';
-import { Button, EmptyState, Header, LoadError, Screen, Skeleton, SkeletonBlock } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  Header,
+  LoadError,
+  Screen,
+  Skeleton,
+  SkeletonBlock,
+} from '../../components/ui';
 import { RADII } from '../../constants/theme';
 import { mergeHome } from '../../lib/homes';
 import { returnToHomes } from '../../navigation/returnToHomes';
@@ -32,7 +40,11 @@ function QueryStatus({ query, onBrowse }) {
     return <LoadError title={t('detail.loadError')} error={query.error} onRetry={query.refetch} />;
   }
   return (
-    <EmptyState illustration="homes" title={t('detail.gone.title')} message={t('detail.gone.message')}>
+    <EmptyState
+      illustration="homes"
+      title={t('detail.gone.title')}
+      message={t('detail.gone.message')}
+    >
       <Button title={t('detail.gone.action')} onPress={onBrowse} />
     </EmptyState>
   );

@@ -10,9 +10,18 @@ function CameraDeniedNotice() {
   const { t } = useTranslation('homes');
   const { links } = useServices();
   return (
-    <Notice tone="warning" title={t('photos.cameraDenied.title')} message={t('photos.cameraDenied.message')}>
+    <Notice
+      tone="warning"
+      title={t('photos.cameraDenied.title')}
+      message={t('photos.cameraDenied.message')}
+    >
       <Row>
-        <Button isCompact variant="text" title={t('common:actions.openSettings')} onPress={() => links.openSettings()} />
+        <Button
+          isCompact
+          variant="text"
+          title={t('common:actions.openSettings')}
+          onPress={() => links.openSettings()}
+        />
       </Row>
     </Notice>
   );

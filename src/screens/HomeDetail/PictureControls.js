@@ -32,7 +32,11 @@ export function PictureControls({ picture, position, count }) {
   return (
     <Row gap="sm" style={styles.controls}>
       {picture.isOwnPhoto && (
-        <IconButton icon="trash-outline" label={t('photos.delete')} onPress={() => setDeletingId(picture.id)} />
+        <IconButton
+          icon="trash-outline"
+          label={t('photos.delete')}
+          onPress={() => setDeletingId(picture.id)}
+        />
       )}
       <Row fill wrap gap="sm" style={styles.labels}>
         {!picture.url && <OverlayLabel icon="cloud-upload-outline" text={t('photos.waiting')} />}

@@ -11,10 +11,25 @@ export function RejectedPhotoNotice({ photos, style }) {
   const photo = photos.find(({ rejectionMessage }) => rejectionMessage);
   if (!photo) return null;
   return (
-    <Notice tone="danger" title={t('photos.rejected')} message={photo.rejectionMessage} style={style}>
+    <Notice
+      tone="danger"
+      title={t('photos.rejected')}
+      message={photo.rejectionMessage}
+      style={style}
+    >
       <Row wrap gap="none">
-        <Button isCompact variant="dangerText" title={t('common:actions.tryAgain')} onPress={() => dispatch(retryPhotoUpload(photo.id))} />
-        <Button isCompact variant="dangerText" title={t('photos.discard')} onPress={() => dispatch(deletePhoto(photo.id))} />
+        <Button
+          isCompact
+          variant="dangerText"
+          title={t('common:actions.tryAgain')}
+          onPress={() => dispatch(retryPhotoUpload(photo.id))}
+        />
+        <Button
+          isCompact
+          variant="dangerText"
+          title={t('photos.discard')}
+          onPress={() => dispatch(deletePhoto(photo.id))}
+        />
       </Row>
     </Notice>
   );

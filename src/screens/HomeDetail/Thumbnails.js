@@ -22,7 +22,12 @@ export function Thumbnails({ home, pictures, selectedIndex, onSelect }) {
   }, [selectedIndex]);
 
   return (
-    <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+    >
       {pictures.map((picture, index) => (
         <Touchable
           key={picture.id}

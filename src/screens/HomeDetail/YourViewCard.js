@@ -42,10 +42,14 @@ function AmountRow({ home, field, currency }) {
     <>
       <DisclosureRow
         label={t(`fields.${field}`)}
-        valueLabel={home[field] === null ? t('detail.addAmount') : formatMoney(home[field], { currency })}
+        valueLabel={
+          home[field] === null ? t('detail.addAmount') : formatMoney(home[field], { currency })
+        }
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && <HomeFieldsSheet home={home} fields={[field]} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <HomeFieldsSheet home={home} fields={[field]} onClose={() => setIsSheetOpen(false)} />
+      )}
     </>
   );
 }

@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useHomeForm } from '../../components/homeForm';
-import { Button, DiscardDialog, FieldError, Header, Notice, Screen, useToast } from '../../components/ui';
+import {
+  Button,
+  DiscardDialog,
+  FieldError,
+  Header,
+  Notice,
+  Screen,
+  useToast,
+} from '../../components/ui';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { mergeHome, PROPERTY_FIELDS } from '../../lib/homes';
 import { returnToHomes } from '../../navigation/returnToHomes';
@@ -43,7 +51,11 @@ export function HomeFormScreen({ navigation, route }) {
       footer={
         <>
           <FieldError message={form.hasVisibleError ? t('form.invalid') : undefined} />
-          <Button title={t('form.save')} disabled={form.isBlocked} onPress={() => form.submit(saveHome)} />
+          <Button
+            title={t('form.save')}
+            disabled={form.isBlocked}
+            onPress={() => form.submit(saveHome)}
+          />
         </>
       }
     >

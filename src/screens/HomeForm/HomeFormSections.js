@@ -36,7 +36,10 @@ export function HomeFormSections({ form, isInvestor }) {
         <FieldList form={form} names={['floorAreaSqm', 'energyRating', 'isNewBuild']} />
       </OptionalSection>
       <OptionalSection name="runningCosts">
-        <FieldList form={form} names={['tenure', 'leaseYears', 'serviceCharge', 'groundRent', 'councilTax']} />
+        <FieldList
+          form={form}
+          names={['tenure', 'leaseYears', 'serviceCharge', 'groundRent', 'councilTax']}
+        />
         {isInvestor && <HomeField form={form} name="expectedRent" />}
       </OptionalSection>
       <OptionalSection name="more">

@@ -14,7 +14,9 @@ import { useCompareSelection } from './useCompareSelection';
 
 function HomesHeader({ view, savedCount, onChangeView, onAdd }) {
   const { t } = useTranslation('homes');
-  const savedLabel = t(savedCount > 0 ? 'views.savedWithCount' : 'views.saved', { count: savedCount });
+  const savedLabel = t(savedCount > 0 ? 'views.savedWithCount' : 'views.saved', {
+    count: savedCount,
+  });
   const options = [
     { value: 'browse', label: t('views.browse') },
     { value: 'saved', label: savedLabel },
@@ -25,7 +27,12 @@ function HomesHeader({ view, savedCount, onChangeView, onAdd }) {
         <IconButton icon="add" label={t('add')} onPress={onAdd} />
         <AlertsButton />
       </TabHeader>
-      <SegmentedControl options={options} value={view} onChange={onChangeView} style={styles.views} />
+      <SegmentedControl
+        options={options}
+        value={view}
+        onChange={onChangeView}
+        style={styles.views}
+      />
     </>
   );
 }
@@ -58,7 +65,14 @@ export function HomesScreen({ navigation, route }) {
 
   return (
     <ListScreen
-      header={<HomesHeader view={view} savedCount={savedCount} onChangeView={changeView} onAdd={openForm} />}
+      header={
+        <HomesHeader
+          view={view}
+          savedCount={savedCount}
+          onChangeView={changeView}
+          onAdd={openForm}
+        />
+      }
       footer={
         isSavedView &&
         savedCount >= MIN_COMPARED_COUNT && (

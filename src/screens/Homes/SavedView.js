@@ -4,7 +4,15 @@ import { useSelector } from 'react-redux';
 
 import { SavedHomeCard } from '../../components/SavedHomeCard';
 import { SyncNotices } from '../../components/SyncNotices';
-import { Avatar, Button, Column, EmptyState, Row, Text, useListContentStyle } from '../../components/ui';
+import {
+  Avatar,
+  Button,
+  Column,
+  EmptyState,
+  Row,
+  Text,
+  useListContentStyle,
+} from '../../components/ui';
 import { SPACING } from '../../constants/theme';
 import { MIN_COMPARED_COUNT } from '../../lib/compare';
 import { selectPriorityIds, selectRaters, selectShortlist } from '../../redux/homeSelectors';
@@ -43,7 +51,11 @@ function ShortlistHeading({ canCompare }) {
 function EmptyShortlist({ onBrowse, onAdd }) {
   const { t } = useTranslation('homes');
   return (
-    <EmptyState illustration="homes" title={t('saved.empty.title')} message={t('saved.empty.message')}>
+    <EmptyState
+      illustration="homes"
+      title={t('saved.empty.title')}
+      message={t('saved.empty.message')}
+    >
       <Button title={t('saved.empty.browse')} onPress={onBrowse} />
       <Button variant="text" title={t('saved.empty.add')} onPress={onAdd} />
     </EmptyState>
