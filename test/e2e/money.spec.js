@@ -50,6 +50,15 @@ test('editing the middle of a price keeps the caret in place', async ({ page }) 
   await expect(priceField).toHaveValue('325,000');
 });
 
+test('dragging the slider to its end sets a 50% deposit', async ({ page }) => {
+  await openApp(page, { session: await createAccount(), path: '/money' });
+  await fillNumberField(page, 'Property price', '300000');
+
+  await page.getByRole('slider', { name: 'Deposit slider' }).dragTo(page.getByText('50%'));
+
+  await expect(page.getByText('Mortgage of £150,000')).toBeVisible();
+});
+
 test('the total stays pinned while the breakdown scrolls', async ({ page }) => {
   await openApp(page, { session: await createAccount(), path: '/money' });
   await fillNumberField(page, 'Property price', '325000');

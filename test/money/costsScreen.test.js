@@ -53,6 +53,16 @@ describe('invalid text', () => {
     expect(getField('Legal')).toHaveDisplayValue('1.500');
   });
 
+  test('that was unfinished has its message after a change of tool', async () => {
+    await renderMoney({ budget: COUPLE_FIELDS });
+    typeTexts('Legal', '1,250,0');
+
+    pressText('Stress');
+    pressText('Costs');
+
+    expect(screen.getByText(/looks unfinished/)).toBeOnTheScreen();
+  });
+
   test('is replaced by the slider', async () => {
     await renderMoney({ budget: COUPLE_FIELDS });
     fillField('Deposit', '120');

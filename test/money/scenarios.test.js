@@ -122,7 +122,7 @@ describe('comparing', () => {
     await openScenarioList(...names.map((name) => buildScenario(name)));
     pressText('Compare scenarios');
 
-    for (const name of names) fireEvent.press(screen.getAllByText(name).at(-1));
+    names.forEach(pressText);
 
     expect(screen.getByText('Compare 4 scenarios')).toBeOnTheScreen();
   });

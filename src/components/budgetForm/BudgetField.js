@@ -6,8 +6,10 @@ import { selectPartner } from '../../redux/records';
 import { AmountField, IntegerField, PercentField } from '../numberFields';
 
 /** These have a default, so an empty field would hide the value that the result uses. */
-const FEE_NAMES = ['legalFee', 'surveyFee', 'movingCost'];
-const RANGE_COMPONENTS = {
+const REQUIRED_FEES = ['legalFee', 'surveyFee', 'movingCost'];
+
+/** The components of the inputs that are not amounts. */
+export const RANGE_FIELDS = {
   depositPct: PercentField,
   ratePct: PercentField,
   termYears: IntegerField,
@@ -27,7 +29,7 @@ export function BudgetField({ form, name, ...overrides }) {
   const label = useFieldLabel(name);
   const props = { ...form.getFieldProps(name), label, limits: BUDGET_LIMITS[name] };
 
-  const RangeField = RANGE_COMPONENTS[name];
+  const RangeField = RANGE_FIELDS[name];
   if (RangeField) {
     return (
       <RangeField
@@ -41,7 +43,7 @@ export function BudgetField({ form, name, ...overrides }) {
     );
   }
 
-  const isRequired = FEE_NAMES.includes(name);
+  const isRequired = REQUIRED_FEES.includes(name);
   const value = isRequired ? form.budget[name] : form.storedFields[name];
   return <AmountField {...props} isRequired={isRequired} value={value} {...overrides} />;
 }

@@ -31,6 +31,8 @@ export function useBudgetForm({ isEntryRetained = false } = {}) {
   function setValue(name, value) {
     const storedName = getStoredName(name);
     setEntry(storedName, null);
+    // The deposit amount is derived again from a new price.
+    if (name === 'price' && getInvalidEntry('depositAmount')) setEntry('depositPct', null);
     if (value !== storedFields[storedName]) dispatch(updateBudget({ [storedName]: value }));
   }
 

@@ -26,8 +26,11 @@ function readAmountInCurrency(text, currency) {
   return isOtherCurrency ? { value: null, reason: `otherCurrency.${currency}` } : reading;
 }
 
-/** `value` is a decimal string or null. `currency` defaults to the budget's. */
-export function AmountField({ currency, limits = AMOUNT_LIMITS, ...props }) {
+/**
+ * `value` is a decimal string or null. `currency` defaults to the budget's. `defaultAmount` is what
+ * an empty field stands for, and is shown as its placeholder.
+ */
+export function AmountField({ currency, defaultAmount, limits = AMOUNT_LIMITS, ...props }) {
   const budgetOptions = useMoneyOptions();
   const options = { ...budgetOptions, currency: currency ?? budgetOptions.currency };
   const notation = {
@@ -41,6 +44,7 @@ export function AmountField({ currency, limits = AMOUNT_LIMITS, ...props }) {
       notation={notation}
       limits={limits}
       prefix={getCurrencyLabel(options)}
+      placeholder={defaultAmount ? maskAmount(defaultAmount) : undefined}
       {...props}
     />
   );

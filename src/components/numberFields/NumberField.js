@@ -37,11 +37,6 @@ export function NumberField({
   const read = (text) => readEntry(text, { readText: notation.readText, limits, isRequired });
   const getRestingText = (format) => invalidEntry?.text ?? (value == null ? '' : format(value));
 
-  const handleUnmount = useEffectEvent(() => {
-    if (invalidEntry && !isEntryRetained) onChangeInvalidEntry(null);
-  });
-  useEffect(() => () => handleUnmount(), []);
-
   function getMessage(reason) {
     if (rangeMessage && RANGE_REASONS.includes(reason)) return rangeMessage;
     const [min, max] = [limits.min, limits.max].map(notation.formatLimit);
@@ -64,14 +59,24 @@ export function NumberField({
     onFocus?.(event);
   }
 
+  function reportPendingEntry() {
+    if (!invalidEntry || invalidEntry.message) return;
+    const { text } = invalidEntry;
+    onChangeInvalidEntry({ text, message: getMessage(read(text).reason) });
+  }
+
   function handleBlur(event) {
     setFocusedText(null);
-    if (invalidEntry && !invalidEntry.message) {
-      const { text } = invalidEntry;
-      onChangeInvalidEntry({ text, message: getMessage(read(text).reason) });
-    }
+    reportPendingEntry();
     onBlur?.(event);
   }
+
+  // A focused field that unmounts gets no blur event.
+  const handleUnmount = useEffectEvent(() => {
+    if (isEntryRetained) reportPendingEntry();
+    else if (invalidEntry) onChangeInvalidEntry(null);
+  });
+  useEffect(() => () => handleUnmount(), []);
 
   const message = invalidEntry?.message ?? error;
   return (

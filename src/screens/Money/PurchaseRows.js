@@ -34,7 +34,9 @@ function FirstTimeRow({ form }) {
   function getHint() {
     if (firstTimeBlocker) return t(`firstTime.blocked.${firstTimeBlocker}`, { name: partnerName });
     if (form.rules.firstTimeBands) return t('firstTime.hint');
-    return t('firstTime.noRelief', { region: t(`common:regions.${region}`) });
+    const { firstTimeIncomeMultiple: multiple } = form.rules;
+    const key = multiple ? 'firstTime.higherMultiple' : 'firstTime.noRelief';
+    return t(key, { multiple, region: t(`common:regions.${region}`) });
   }
 
   return (

@@ -7,22 +7,24 @@ import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { getMagnitude, hasPence, isNegative } from '../../lib/money';
 
 const HERO_INSETS = 2 * (SPACING.lg + SPACING.xl);
-const CHARACTER_WIDTH_EM = 0.62;
+const CHARACTER_WIDTH_EM = 0.6;
+const FRACTION_WIDTH_EM = 0.9;
 const FIGURE_VARIANTS = ['display', 'displayWords', 'title1', 'title2'];
 
-/** Returns the largest text variant in which `text` fits on one line. */
-function useFigureVariant(text, reservedWidth) {
+/** Returns the largest text variant in which the figure fits on one line. */
+function useFigureVariant({ whole, fraction, reservedWidth }) {
   const { width, fontScale } = useWindowDimensions();
-  const maxFontSize = (width - HERO_INSETS - reservedWidth) / (text.length * CHARACTER_WIDTH_EM);
+  const widthEm = whole.length * CHARACTER_WIDTH_EM + (fraction ? FRACTION_WIDTH_EM : 0);
+  const maxFontSize = (width - HERO_INSETS - reservedWidth) / widthEm;
   const fits = (variant) => TYPOGRAPHY[variant].fontSize * fontScale <= maxFontSize;
   return FIGURE_VARIANTS.find(fits) ?? 'headline';
 }
 
 export function HeroFigure({ text, isCompact, reservedWidth = 0 }) {
-  const fittedVariant = useFigureVariant(text, reservedWidth);
+  const [whole, fraction] = text.split('.');
+  const fittedVariant = useFigureVariant({ whole, fraction, reservedWidth });
   const isLarge = fittedVariant.startsWith('display');
   const variant = isCompact && isLarge ? 'title1' : fittedVariant;
-  const [whole, fraction] = text.split('.');
   return (
     <Text testID="hero-figure" variant={variant} color="white">
       {whole}
@@ -86,5 +88,5 @@ export function NoResultBadge({ form, prompt }) {
 }
 
 const styles = StyleSheet.create({
-  compact: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  compact: { gap: SPACING.sm, paddingVertical: SPACING.md, boxShadow: 'none' },
 });

@@ -39,7 +39,7 @@ function SaleCard({ form }) {
       <BudgetField
         form={form}
         name="sellingCosts"
-        placeholder={budget.sellingCosts ?? undefined}
+        defaultAmount={budget.sellingCosts}
         hint={t(`situation.${costsHintKey}`)}
       />
       <Divider />

@@ -1,5 +1,6 @@
 // The wording of a cost breakdown, shared by the Costs tool and its PDF.
-import { format as formatDate, parseISO } from 'date-fns';
+import { format as formatDate } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import { FEE_FIELDS, formatPercent, hasPence, isPositive } from '../../lib/money';
 

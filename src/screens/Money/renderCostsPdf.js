@@ -1,5 +1,5 @@
 // The PDF is for sharing, so it holds nothing from which income or savings could be derived.
-import { format as formatDate } from 'date-fns';
+import { format as formatDate } from 'date-fns/format';
 
 import { buildPaymentTimeline } from '../../lib/money';
 import { renderPdfPage } from '../../lib/pdf';

@@ -35,7 +35,7 @@ function FeesSection({ form }) {
         <BudgetField
           form={form}
           name="otherCosts"
-          placeholder="0"
+          defaultAmount="0"
           hint={t('costs.otherCostsHint')}
         />
       </Card>

@@ -20,14 +20,13 @@ function useAmountProps(form) {
   const isKnown = hasPrice && !form.getInvalidEntry('depositPct');
   return {
     isRequired: true,
-    // An invalid amount stays editable, or it could not be corrected.
-    readOnly: !hasPrice && !form.getInvalidEntry('depositAmount'),
+    readOnly: !hasPrice,
     value: isKnown ? calculateDeposit(form.budget) : null,
     placeholder: isKnown ? undefined : MISSING_VALUE,
     limits: { ...AMOUNT_LIMITS, max: price ?? '0' },
     rangeMessage: t('fields.depositAmount.range'),
     onChangeValue: (deposit) =>
-      form.setValue('depositPct', price ? calculateDepositPct({ price, deposit }) : '0'),
+      form.setValue('depositPct', calculateDepositPct({ price, deposit })),
   };
 }
 

@@ -8,6 +8,8 @@ import { formatPercent } from '../../../lib/money';
 
 const MAX_PCT = 50;
 const THUMB_SIZE = 28;
+/** Without these, a screen reader announces the position as a share of the slider's range. */
+const STEP_LABELS = Array.from({ length: MAX_PCT + 1 }, (_, step) => String(step));
 
 function EndLabel({ percent }) {
   return (
@@ -27,9 +29,10 @@ export function DepositSlider({ depositPct, onChange }) {
       <EndLabel percent={0} />
       <Column fill>
         <Slider
-          aria-label={t('costs.depositSlider')}
+          accessibilityLabel={t('costs.depositSlider')}
+          accessibilityIncrements={STEP_LABELS}
+          accessibilityUnits={t('costs.depositSliderUnits')}
           aria-valuenow={position}
-          aria-valuetext={formatPercent(depositPct)}
           value={position}
           maximumValue={MAX_PCT}
           step={1}

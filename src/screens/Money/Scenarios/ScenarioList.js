@@ -1,8 +1,20 @@
 import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Column, Divider } from '../../../components/ui';
+import { Column, Divider, EmptyState } from '../../../components/ui';
 
 export function ScenarioList({ scenarios, renderRow }) {
+  const { t } = useTranslation('money');
+  if (scenarios.length === 0) {
+    return (
+      <EmptyState
+        isCompact
+        illustration="scenarios"
+        title={t('scenarios.emptyTitle')}
+        message={t('scenarios.emptyMessage')}
+      />
+    );
+  }
   return (
     <Column gap="none">
       {scenarios.map((scenario, index) => (

@@ -1,8 +1,19 @@
-import { format as formatDate, isThisYear, isToday } from 'date-fns';
+import { format as formatDate } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CheckIndicator, Column, IconButton, Row, Text, Touchable } from '../../../components/ui';
+import {
+  Button,
+  CheckIndicator,
+  Column,
+  IconButton,
+  Row,
+  Text,
+  Touchable,
+} from '../../../components/ui';
 import { SPACING } from '../../../constants/theme';
 import { useMoneyFormat } from '../../../hooks/useMoneyFormat';
 import { formatPercent, getMagnitude, isNegative } from '../../../lib/money';
@@ -16,7 +27,7 @@ function describeInputs({ tool, price, depositPct, createdAt }, { t, format }) {
     t('scenarios.depositSummary', { percent: formatPercent(depositPct) }),
     isToday(date)
       ? t('scenarios.today')
-      : formatDate(date, isThisYear(date) ? 'd MMM' : 'd MMM yyyy'),
+      : formatDate(date, isThisYear(date) ? 'd\u00a0MMM' : 'd\u00a0MMM\u00a0yyyy'),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -60,21 +71,49 @@ function ScenarioSummary({ scenario }) {
   );
 }
 
-export function ScenarioRow({ scenario, onOpen, onShowActions }) {
+export function ScenarioRow({ scenario, onOpen, onRename, onDelete }) {
   const { t } = useTranslation('money');
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  function handleRename() {
+    setIsExpanded(false);
+    onRename();
+  }
+
   return (
-    <Row gap="none">
-      <Touchable onPress={onOpen} style={[styles.row, styles.fill]}>
-        <ScenarioSummary scenario={scenario} />
-      </Touchable>
-      <IconButton
-        variant="plain"
-        icon="ellipsis-vertical"
-        label={t('scenarios.moreActions', { name: scenario.name })}
-        onPress={onShowActions}
-        style={styles.moreButton}
-      />
-    </Row>
+    <>
+      <Row gap="none">
+        <Touchable onPress={onOpen} style={[styles.row, styles.fill]}>
+          <ScenarioSummary scenario={scenario} />
+        </Touchable>
+        <IconButton
+          variant="plain"
+          icon={isExpanded ? 'chevron-up' : 'ellipsis-vertical'}
+          label={t('scenarios.moreActions', { name: scenario.name })}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.moreButton}
+        />
+      </Row>
+      {isExpanded && (
+        <Row gap="sm" style={styles.actions}>
+          <Button
+            isCompact
+            variant="tinted"
+            title={t('common:actions.rename')}
+            onPress={handleRename}
+            style={styles.fill}
+          />
+          <Button
+            isCompact
+            variant="danger"
+            title={t('common:actions.delete')}
+            onPress={onDelete}
+            style={styles.fill}
+          />
+        </Row>
+      )}
+    </>
   );
 }
 
@@ -98,6 +137,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.md },
   fill: { flex: 1 },
   result: { maxWidth: '48%' },
+  actions: { paddingBottom: SPACING.md },
   moreButton: { marginRight: -SPACING.md },
   disabled: { opacity: 0.35 },
 });

@@ -35,7 +35,10 @@ function CenteredLabel({ x, ...props }) {
 function LimitLabels({ geometry: { left, right, crossing }, limitText, rateText }) {
   const { t } = useTranslation('money');
   const { x, y } = crossing;
-  const calloutStyle = { left: x - LABEL_WIDTH / 2, top: y - CALLOUT_STEM_HEIGHT - CALLOUT_HEIGHT };
+  const calloutStyle = {
+    left: Math.min(x - LABEL_WIDTH / 2, right - LABEL_WIDTH),
+    top: y - CALLOUT_STEM_HEIGHT - CALLOUT_HEIGHT,
+  };
   // The curve rises to the right, so the free corners are upper left and lower right.
   const captionProps =
     x - left > LIMIT_LABEL_WIDTH + SPACING.sm

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Column, ProgressRing, Row, Text } from '../../../components/ui';
+import { SPACING } from '../../../constants/theme';
 import { useMoneyFormat } from '../../../hooks/useMoneyFormat';
 import { formatPercent, MISSING_VALUE } from '../../../lib/money';
 import { describeMortgage } from '../describeMortgage';
 import { HeroFigure, HeroFrame, HeroLabel, NoResultBadge } from '../ResultHero';
 
-const RING_WIDTH = 100;
+const RING_SIZE = 88;
 /** The ring has room for three digits. */
 const MAX_RING_PCT = 999;
 
@@ -24,14 +26,14 @@ export function StressHero({ form, results: { stress }, isCompact }) {
 
   return (
     <HeroFrame isCompact={isCompact}>
-      <Row>
+      <Row style={!isCompact && styles.content}>
         <Column fill gap="none">
           <HeroLabel>{t('stress.paymentToday')}</HeroLabel>
           <Row gap="xs" spread wrap>
             <HeroFigure
               text={getFigure()}
               isCompact={isCompact}
-              reservedWidth={hasRing ? RING_WIDTH : 0}
+              reservedWidth={hasRing ? RING_SIZE + SPACING.md : 0}
             />
             {!stress && <NoResultBadge form={form} prompt={t('costs.enterPrice')} />}
           </Row>
@@ -54,3 +56,8 @@ export function StressHero({ form, results: { stress }, isCompact }) {
     </HeroFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  // The ring comes and goes with the result; a steady height keeps the fields below in place.
+  content: { minHeight: RING_SIZE },
+});

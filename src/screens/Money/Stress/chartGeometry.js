@@ -1,9 +1,9 @@
 // Floats are used here for positions only; every figure on the chart comes from a decimal string.
 import { calculateMonthlyPayment } from '../../../lib/money';
 
-export const CHART_HEIGHT = 190;
+export const CHART_HEIGHT = 196;
 
-const PLOT_TOP = 22;
+const PLOT_TOP = 30;
 const PLOT_BOTTOM = CHART_HEIGHT - 24;
 const RATE_MARGIN = 0.5;
 /** A crossing further than this many points from today's rate is left off the chart. */
