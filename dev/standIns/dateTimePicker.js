@@ -1,4 +1,6 @@
-import { format, isValid, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 const INPUT_STYLE = {
@@ -14,7 +16,12 @@ function BrowserPicker({ label, mode, value, minimumDate, theme, onChange }) {
   const pattern = PATTERNS[mode];
 
   function handleChange(event) {
-    const date = parse(event.target.value, pattern, value);
+    const parts = {
+      date: format(value, PATTERNS.date),
+      time: format(value, PATTERNS.time),
+      [mode]: event.target.value,
+    };
+    const date = parseISO(`${parts.date}T${parts.time}`);
     if (isValid(date)) onChange(date);
   }
 

@@ -1,4 +1,7 @@
-import { addDays, differenceInCalendarDays, set, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { set } from 'date-fns/set';
+import { startOfDay } from 'date-fns/startOfDay';
 
 export const REMINDER_TIMES = [
   { hours: 8, minutes: 0 },

@@ -1,4 +1,8 @@
-import { format, isEqual, isSameDay, max, startOfDay } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isEqual } from 'date-fns/isEqual';
+import { isSameDay } from 'date-fns/isSameDay';
+import { max } from 'date-fns/max';
+import { startOfDay } from 'date-fns/startOfDay';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useNow } from '../../hooks/useNow';
