@@ -1,10 +1,12 @@
 """Creates and fills the database of a development server."""
 
-from collections.abc import AsyncIterator
+import asyncio
+from collections.abc import AsyncIterator, Coroutine
 from contextlib import asynccontextmanager
 from uuid import uuid4
 
 from sqlalchemy import ColumnElement, inspect, make_url, select, text
+from sqlalchemy.exc import ArgumentError, OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from dev.logins import LOGINS
@@ -19,6 +21,7 @@ from dev.samples import (
     professionals,
     users,
 )
+from gable.commands import exit_with_error
 from gable.config import Settings
 from gable.context import AppContext
 from gable.database import create_database_engine, parse_database_url
@@ -73,15 +76,35 @@ async def has_user(engine: AsyncEngine, *conditions: ColumnElement[bool]) -> boo
         return await connection.scalar(select(User.id).where(*conditions).limit(1)) is not None
 
 
-async def prepare_database(context: AppContext) -> None:
-    """Migrate, and load the samples into an empty database. Never touch one with real users."""
-    await create_database(context.settings.database_url)
-    is_empty = not await has_user(context.engine)
+async def require_dev_database(database_url: str) -> None:
+    """Create the database if it is missing, and refuse one that holds real users."""
+    await create_database(database_url)
+    engine = create_database_engine(database_url)
     is_test_login = User.email.in_([login.email for login in LOGINS])
-    if not is_empty and not await has_user(context.engine, is_test_login):
-        raise ForeignDatabaseError("The database at DATABASE_URL has users but no test login")
+    try:
+        if await has_user(engine) and not await has_user(engine, is_test_login):
+            raise ForeignDatabaseError("The database at DATABASE_URL has users but no test login")
+    finally:
+        await engine.dispose()
+
+
+async def prepare_database(context: AppContext) -> None:
+    """Migrate, and load the samples into an empty database."""
+    await require_dev_database(context.settings.database_url)
     await migrate_database(context.engine)
-    if is_empty:
+    if not await has_user(context.engine):
         async with context.begin_transaction() as session:
             for module in SAMPLE_MODULES:
                 await module.load_samples(context, session)
+
+
+def run_database_task(task: Coroutine[None, None, None]) -> None:
+    """Run `task`, and exit with one line that names `DATABASE_URL` when it is unusable."""
+    try:
+        asyncio.run(task)
+    except OperationalError as error:
+        exit_with_error(f"Cannot use the database at DATABASE_URL: {error.orig}")
+    except ArgumentError:
+        exit_with_error("DATABASE_URL must have the form mysql://user:password@host:port/name")
+    except ForeignDatabaseError as error:
+        exit_with_error(str(error))

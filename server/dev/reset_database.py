@@ -1,9 +1,13 @@
-"""`python -m dev.reset_database`: drop the database at `DATABASE_URL`, to reload the samples."""
+"""`python -m dev.reset_database`: drop the development database at `DATABASE_URL`."""
 
-import asyncio
-
-from dev.database import drop_database
+from dev.database import drop_database, require_dev_database, run_database_task
 from dev.settings import DevSettings
 
+
+async def reset_database(database_url: str) -> None:
+    await require_dev_database(database_url)
+    await drop_database(database_url)
+
+
 if __name__ == "__main__":
-    asyncio.run(drop_database(DevSettings().database_url))
+    run_database_task(reset_database(DevSettings().database_url))

@@ -9,6 +9,7 @@ from gable.clock import get_current_time
 from gable.context import AppContext
 from gable.partner.models import LinkCode
 from gable.rate_limits.models import RateLimitCounter
+from gable.social.models import UsedNonce
 from gable.sync.models import AppliedMutation
 
 MAX_DELETED_ROW_COUNT = 10_000
@@ -17,6 +18,7 @@ RETENTION_AFTER_EXPIRY = (
     (AuthSession, timedelta()),
     (RateLimitCounter, timedelta()),
     (AppliedMutation, timedelta()),
+    (UsedNonce, timedelta()),
     (LinkCode, timedelta(days=30)),
 )
 

@@ -44,6 +44,7 @@ def serve_api() -> None:
         factory=True,
         host=settings.host,
         port=settings.port,
+        log_level=settings.log_level,
         workers=settings.web_concurrency,
         forwarded_allow_ips=settings.forwarded_allow_ips,
         **UVICORN_OPTIONS,

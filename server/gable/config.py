@@ -4,10 +4,20 @@ import secrets
 from pathlib import Path
 from typing import Annotated, Literal, Self
 
-from pydantic import AnyUrl, Field, SecretStr, UrlConstraints, field_validator, model_validator
+from pydantic import (
+    AnyUrl,
+    BeforeValidator,
+    Field,
+    SecretStr,
+    UrlConstraints,
+    field_validator,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from gable.social.settings import SocialSettings
+
+LogLevel = Literal["info", "warning", "error"]
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTER_COUNT = 10
@@ -31,6 +41,7 @@ class Settings(BaseSettings):
 
     host: str = "127.0.0.1"
     port: int = 8000
+    log_level: Annotated[LogLevel, BeforeValidator(str.lower)] = "info"
     web_concurrency: int = Field(1, ge=1)
     forwarded_allow_ips: str = "127.0.0.1"
     hourly_requests_per_address: int = Field(200, ge=1)

@@ -12,7 +12,6 @@ import gable.professionals.models
 import gable.properties.models
 import gable.push.models
 import gable.rate_limits.models
-import gable.schemes.models
 import gable.social.models
 import gable.sync.models
 import gable.threads.models

@@ -9,11 +9,11 @@ from decimal import Decimal
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, SmallInteger, String
+from sqlalchemy import ForeignKey, Index, SmallInteger, String
 from sqlalchemy.dialects.mysql import MEDIUMTEXT
 from sqlalchemy.orm import Mapped, mapped_column
 
-from gable.database import Base, create_exact_string
+from gable.database import TABLE_OPTIONS, Base, create_exact_string
 from gable.properties.facts import MAX_ADDRESS_LENGTH, OptionalFactColumns
 from gable.regions.types import Region
 from gable.sync.columns import JourneyOwnedColumns
@@ -68,6 +68,7 @@ class Photo(JourneyOwnedColumns, Base):
     """An unlink gives each journey a row with the same id and a file of its own."""
 
     __tablename__ = "photos"
+    __table_args__ = (Index(None, "is_deleted", "storage_path"), TABLE_OPTIONS)
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     property_id: Mapped[UUID]

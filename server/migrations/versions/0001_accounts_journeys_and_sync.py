@@ -314,6 +314,12 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )
+    op.create_index(
+        op.f("ix_photos_is_deleted_storage_path"),
+        "photos",
+        ["is_deleted", "storage_path"],
+        unique=False,
+    )
     op.create_index(op.f("ix_photos_uploaded_by"), "photos", ["uploaded_by"], unique=False)
     op.create_table(
         "preferences",

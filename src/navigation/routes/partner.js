@@ -1,1 +1,3 @@
-export const partnerRoutes = {};
+import { PartnerScreen } from '../../screens/Partner/PartnerScreen';
+
+export const partnerRoutes = { Partner: { component: PartnerScreen, path: 'partner' } };
