@@ -15,7 +15,10 @@ def strip_query_strings(record: logging.LogRecord) -> bool:
 
 
 def configure_logging() -> None:
-    logging.basicConfig(format="%(levelname)s: %(name)s: %(message)s")
+    handler = logging.StreamHandler()
+    # Some libraries set their own logger to DEBUG.
+    handler.setLevel(logging.INFO)
+    logging.basicConfig(format="%(levelname)s: %(name)s: %(message)s", handlers=[handler])
     logging.getLogger("gable").setLevel(logging.INFO)
     # Uvicorn logs WebSocket handshakes through `uvicorn.error`.
     for logger_name in ("uvicorn.access", "uvicorn.error"):
