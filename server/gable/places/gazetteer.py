@@ -26,6 +26,8 @@ class Town:
 
 @dataclass(frozen=True, slots=True)
 class Gazetteer:
+    """The keys of `towns_by_key`, and the towns under each, are in descending population order."""
+
     landmarks: list[Town]
     towns_by_key: dict[str, list[Town]]
     uk_postcodes: dict[str, Point]

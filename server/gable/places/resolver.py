@@ -38,20 +38,24 @@ def resolve_place(text: str, *, region: str | None) -> Place | None:
 
 
 def suggest_towns(text: str) -> list[str]:
-    """Returns town names that `text` may be a misspelling of, best first."""
+    """Returns the largest towns that `text` begins, then those that it may be a misspelling of."""
     towns_by_key = load_gazetteer().towns_by_key
-    first_word = text.strip().partition(" ")[0]
-    names = (
-        towns_by_key[key][0].name
-        for query in (text, first_word)
-        for key, _, _ in process.extract(
-            normalise_name(query),
-            list(towns_by_key),
-            scorer=OSA.normalized_similarity,
-            score_cutoff=MIN_SUGGESTION_SIMILARITY,
-        )
+    key = normalise_name(text)
+    first_word_key = normalise_name(text.strip().partition(" ")[0])
+    keys = [town_key for town_key in towns_by_key if key and town_key.startswith(key)]
+    keys += find_similar_keys(key) or find_similar_keys(first_word_key)
+    names = dict.fromkeys(towns_by_key[town_key][0].name for town_key in keys)
+    return list(names)[:MAX_SUGGESTIONS]
+
+
+def find_similar_keys(key: str) -> list[str]:
+    matches = process.extract(
+        key,
+        list(load_gazetteer().towns_by_key),
+        scorer=OSA.normalized_similarity,
+        score_cutoff=MIN_SUGGESTION_SIMILARITY,
     )
-    return list(dict.fromkeys(names))[:MAX_SUGGESTIONS]
+    return [town_key for town_key, _, _ in matches]
 
 
 def describe_place(place: Place) -> str:

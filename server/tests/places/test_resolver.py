@@ -91,7 +91,7 @@ def test_returns_none_for_unknown_text(text):
     assert resolve_place(text, region="england") is None
 
 
-@pytest.mark.parametrize("text", ["stokport", "Stcokport", "stockport cheshire"])
+@pytest.mark.parametrize("text", ["stockp", "stokport", "Stcokport", "stockport cheshire"])
 def test_suggests_town_for_unknown_text(text):
     assert suggest_towns(text)[0] == "Stockport"
 
