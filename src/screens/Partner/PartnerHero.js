@@ -1,14 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Avatar, Column, HeroCard, HeroDivider, Row, Text } from '../../components/ui';
+import {
+  Avatar,
+  Column,
+  createThemedStyles,
+  HeroCard,
+  HeroDivider,
+  Row,
+  Text,
+} from '../../components/ui';
 import { SPACING } from '../../constants/theme';
 import { selectRaters } from '../../redux/homeSelectors';
 import { selectJointRatingCounts } from '../../redux/partnerSelectors';
 
 export function PartnerHero({ partner }) {
   const { t } = useTranslation('partner');
+  const styles = useStyles();
   const raters = useSelector(selectRaters);
   const counts = useSelector(selectJointRatingCounts);
   return (
@@ -28,7 +36,7 @@ export function PartnerHero({ partner }) {
               key={id}
               name={displayName}
               tone={tone}
-              style={!isCurrentUser && styles.overlap}
+              style={[styles.avatar, !isCurrentUser && styles.overlap]}
             />
           ))}
         </Row>
@@ -50,7 +58,8 @@ export function PartnerHero({ partner }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+  avatar: { borderWidth: 1, borderColor: colors.accentBorder },
   overlap: { marginLeft: -SPACING.sm },
   counts: { alignItems: 'flex-start' },
-});
+}));

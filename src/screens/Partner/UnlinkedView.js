@@ -13,7 +13,7 @@ export function UnlinkedView() {
     <Screen header={<Header title={t('title')} />}>
       <OfflineNotice message={t('invite.offline')} />
       <Column gap="sm" style={styles.introduction}>
-        <Illustration name="partner" size="medium" />
+        <Illustration name="partner" />
         <Text role="heading" variant="title1" align="center">
           {t('invite.title')}
         </Text>
