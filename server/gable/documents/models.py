@@ -10,6 +10,7 @@ from gable.database import Base, create_exact_string
 
 MimeType = Literal["application/pdf", "image/jpeg", "image/png"]
 
+MAX_DOCUMENT_COUNT = 200
 MAX_NAME_LENGTH = 120
 
 

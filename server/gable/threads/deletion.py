@@ -2,10 +2,10 @@ from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
-from gable.events.publishing import publish_event
 from gable.push.gateway import PushGateway
 from gable.threads.models import Thread
 from gable.threads.notifications import cancel_notification
+from gable.threads.service import publish_thread_update
 from gable.users.models import User
 
 
@@ -28,10 +28,5 @@ async def leave_threads(session: AsyncSession, *, push_gateway: PushGateway, use
         for participant in thread.participants:
             # A notification quotes its sender's name and text.
             await cancel_notification(session, push_gateway=push_gateway, participant=participant)
-        publish_event(
-            session,
-            user_ids=thread.user_ids,
-            event_type="thread.updated",
-            data={"threadId": thread.id},
-        )
+        publish_thread_update(session, thread)
     await session.flush()

@@ -29,6 +29,12 @@ class Thread(Base):
     def user_ids(self) -> list[UUID]:
         return [user_id for user_id in (self.buyer_id, self.professional_id) if user_id]
 
+    def get_participant(self, user_id: UUID) -> "ThreadParticipant":
+        return next(item for item in self.participants if item.user_id == user_id)
+
+    def find_other_participant(self, user_id: UUID) -> "ThreadParticipant | None":
+        return next((item for item in self.participants if item.user_id != user_id), None)
+
 
 class ThreadParticipant(Base):
     """One user's state in a thread."""
