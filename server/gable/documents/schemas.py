@@ -50,7 +50,7 @@ class DocumentEntry(DocumentSummary):
     is_shared_with_partner: bool
     created_at: Timestamp
     received_from: str | None = None
-    sent_to: list[str] = []
+    sent_to: list[str] = Field(default_factory=list)
 
 
 class DocumentList(ApiSchema):

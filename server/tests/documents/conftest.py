@@ -1,0 +1,3 @@
+from tests.threads.conftest import lawyer, thread_id
+
+__all__ = ["lawyer", "thread_id"]
