@@ -112,6 +112,16 @@ describe('stage progress', () => {
     expect(await screen.findByText('Stage 2 of 7')).toBeOnTheScreen();
   });
 
+  test('the last tick of the journey opens the celebration on Home', async () => {
+    const task = buildStarterRecords(({ title }) => title !== FIRST_TITLE, { done: true });
+    const { services } = await renderApp({ path: '/stages/1', records: { task } });
+
+    await toggleTask(FIRST_TITLE);
+
+    expect(screen.getByText('Hello, Priya')).toBeOnTheScreen();
+    expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
+  });
+
   test('the buyer can move on with tasks still open', async () => {
     const { api } = await renderApp({ path: '/stages/1' });
 

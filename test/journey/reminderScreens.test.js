@@ -109,5 +109,5 @@ test('a notification for a deleted task says so', async () => {
 
   await renderApp({ notificationRoute: TASK_PATH, records });
 
-  expect(await screen.findByText('That task has been deleted.')).toBeOnTheScreen();
+  expect(await screen.findByText('That task is no longer on your checklist.')).toBeOnTheScreen();
 });

@@ -19,17 +19,16 @@ import { useReminderPermission } from '../../hooks/useReminderPermission';
 import { listScheduledTasks } from '../../lib/journey';
 import { selectTasks } from '../../redux/journeySelectors';
 import { PermissionNotice } from '../Journey/PermissionNotice';
-import { TaskSummary } from '../Journey/TaskSummary';
+import { SCHEDULE_ICONS, TaskSummary } from '../Journey/TaskSummary';
 import { useTaskActions } from '../Journey/useTaskActions';
 
 const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 20;
 const URGENCY_TONES = { overdue: 'danger', today: 'warning', upcoming: 'accent' };
-const KIND_ICONS = { reminder: 'alarm-outline', due: 'calendar-outline' };
 
 function ReminderRow({ task, schedule, now }) {
   const navigation = useNavigation();
-  const { completeTask } = useTaskActions();
+  const { toggleTask } = useTaskActions();
   return (
     <Row gap="xs">
       <Touchable
@@ -38,13 +37,13 @@ function ReminderRow({ task, schedule, now }) {
         }
         style={styles.summary}
       >
-        <IconTile icon={KIND_ICONS[schedule.kind]} tone={URGENCY_TONES[schedule.urgency]} />
+        <IconTile icon={SCHEDULE_ICONS[schedule.kind]} tone={URGENCY_TONES[schedule.urgency]} />
         <TaskSummary task={task} schedule={schedule} now={now} />
       </Touchable>
       <Checkbox
         label={task.title}
         value={false}
-        onChange={() => completeTask(task.key)}
+        onChange={() => toggleTask(task, { hasUndo: true })}
         style={styles.checkbox}
       />
     </Row>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Checkbox, Icon, IconButton, Row, Touchable } from '../../components/ui';
+import { Checkbox, IconButton, Row, Touchable } from '../../components/ui';
 import { SPACING } from '../../constants/theme';
 import { getTaskSchedule } from '../../lib/journey';
 import { TaskSummary } from './TaskSummary';
@@ -10,26 +10,17 @@ import { useTaskActions } from './useTaskActions';
 
 export function TaskRow({ task, now, onOpen }) {
   const { t } = useTranslation('journey');
-  const { updateTask } = useTaskActions();
+  const { toggleTask } = useTaskActions();
   const openTool = useOpenTool();
-  const schedule = getTaskSchedule(task, now);
   return (
     <Row gap="xs" style={styles.row}>
-      <Checkbox
-        label={task.title}
-        value={task.done}
-        onChange={(done) => updateTask(task.key, { done })}
-      />
+      <Checkbox label={task.title} value={task.done} onChange={() => toggleTask(task)} />
       <Touchable onPress={onOpen} style={styles.summary}>
-        <TaskSummary task={task} schedule={schedule} now={now} />
-        {schedule?.kind === 'reminder' && (
-          <Icon name="alarm-outline" color="accent" style={styles.alarm} />
-        )}
+        <TaskSummary hasIcon task={task} schedule={getTaskSchedule(task, now)} now={now} />
       </Touchable>
       {task.tool && !task.done && (
         <IconButton
-          variant="plain"
-          color="accent"
+          variant="tinted"
           icon={TOOLS[task.tool].icon}
           label={t(`tools.${task.tool}`)}
           onPress={() => openTool(task.tool)}
@@ -40,14 +31,13 @@ export function TaskRow({ task, now, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  // The negative margin aligns the circle, not its touch area, with the card's padding.
-  row: { marginHorizontal: -9 },
+  // The negative margin aligns the checkbox's circle, not its touch area, with the card's padding.
+  row: { marginLeft: -9 },
   summary: {
     flex: 1,
-    minHeight: 56,
+    minHeight: 58,
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: SPACING.sm,
   },
-  alarm: { marginHorizontal: SPACING.md },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
 
 import {
   BottomSheet,
@@ -14,6 +15,7 @@ import {
 import { useNow } from '../../hooks/useNow';
 import { useReminderPermission } from '../../hooks/useReminderPermission';
 import { getDefaultReminderDate } from '../../lib/journey';
+import { addTask, updateTask } from '../../redux/journeyActions';
 import { DueDateField } from './DueDateField';
 import { PermissionNotice } from './PermissionNotice';
 import { ReminderPicker } from './ReminderPicker';
@@ -21,14 +23,19 @@ import { TOOLS, useOpenTool } from './tools';
 import { useTaskActions } from './useTaskActions';
 import { useTaskForm } from './useTaskForm';
 
-function TaskShortcuts({ task, onOpenTool, onToggleDone }) {
+// A longer title would scroll out of a single-line field on a narrow phone.
+const MAX_SINGLE_LINE_LENGTH = 32;
+
+/** `isPrimary` gives the first shortcut the sheet's one solid button. */
+function TaskShortcuts({ task, isPrimary, onOpenTool, onToggleDone }) {
   const { t } = useTranslation('journey');
+  const firstVariant = isPrimary ? 'primary' : 'tinted';
   return (
     <Row wrap gap="sm">
       {task.tool && (
         <Button
           isCompact
-          variant="tinted"
+          variant={firstVariant}
           icon={TOOLS[task.tool].icon}
           title={t(`tools.${task.tool}`)}
           onPress={onOpenTool}
@@ -37,7 +44,7 @@ function TaskShortcuts({ task, onOpenTool, onToggleDone }) {
       )}
       <Button
         isCompact
-        variant="tinted"
+        variant={task.tool ? 'tinted' : firstVariant}
         icon={task.done ? 'arrow-undo-outline' : 'checkmark'}
         title={t(task.done ? 'task.markOpen' : 'task.markDone')}
         onPress={onToggleDone}
@@ -87,13 +94,16 @@ export function TaskSheet({ task, stageIndex, onClose }) {
   const { t } = useTranslation('journey');
   const now = useNow();
   const form = useTaskForm(task, now);
-  const { addTask, updateTask, deleteTask } = useTaskActions();
+  const dispatch = useDispatch();
+  const { toggleTask, deleteTask } = useTaskActions();
   const openTool = useOpenTool();
+  const canSave = !task || form.hasChanges;
 
-  function saveTask({ extraFields, onSaved } = {}) {
+  /** Saves the draft, closes the sheet and calls `onSaved`. An invalid draft only shows errors. */
+  function saveTask(onSaved) {
     form.submitDraft((fields) => {
-      if (task) updateTask(task.key, { ...fields, ...extraFields });
-      else addTask({ ...fields, stageIndex });
+      if (canSave)
+        dispatch(task ? updateTask(task.key, fields) : addTask({ ...fields, stageIndex }));
       onClose();
       onSaved?.();
     });
@@ -101,7 +111,7 @@ export function TaskSheet({ task, stageIndex, onClose }) {
 
   function handleDelete() {
     onClose();
-    deleteTask(task.key);
+    deleteTask(task);
   }
 
   return (
@@ -111,7 +121,7 @@ export function TaskSheet({ task, stageIndex, onClose }) {
       onClose={onClose}
       footer={
         <>
-          <Button title={t('task.save')} onPress={() => saveTask()} />
+          <Button title={t('task.save')} disabled={!canSave} onPress={() => saveTask()} />
           {task && (
             <Button
               isCompact
@@ -130,15 +140,18 @@ export function TaskSheet({ task, stageIndex, onClose }) {
         value={form.draft.title}
         error={form.titleError}
         autoFocus={!task}
+        multiline={task?.title.length > MAX_SINGLE_LINE_LENGTH}
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
         onChangeText={(title) => form.updateDraft({ title })}
       />
       {task?.hint && <Text color="foregroundMuted">{task.hint}</Text>}
       {task && (
         <TaskShortcuts
           task={task}
-          onOpenTool={() => saveTask({ onSaved: () => openTool(task.tool) })}
-          onToggleDone={() => saveTask({ extraFields: { done: !task.done } })}
+          isPrimary={!canSave && !task.done}
+          onOpenTool={() => saveTask(() => openTool(task.tool))}
+          onToggleDone={() => saveTask(() => toggleTask(task))}
         />
       )}
       <ReminderField form={form} now={now} isTaskDone={task?.done} />

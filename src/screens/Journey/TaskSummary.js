@@ -1,13 +1,33 @@
 import { useTranslation } from 'react-i18next';
 
-import { Column, Text } from '../../components/ui';
+import { Column, Icon, Row, Text } from '../../components/ui';
 import { formatSchedule } from './dateText';
+
+export const SCHEDULE_ICONS = { reminder: 'alarm-outline', due: 'calendar-outline' };
 
 const URGENCY_COLORS = { overdue: 'danger', today: 'warning', upcoming: 'foregroundMuted' };
 
-/** A task's title above its reminder or due date. `schedule` comes from `getTaskSchedule`. */
-export function TaskSummary({ task, schedule, now }) {
+function ScheduleLabel({ schedule, now, hasIcon }) {
   const { t } = useTranslation('journey');
+  const color = URGENCY_COLORS[schedule.urgency];
+  return (
+    <Row gap="xs">
+      {hasIcon && <Icon name={SCHEDULE_ICONS[schedule.kind]} size={15} color={color} />}
+      <Column fill>
+        <Text
+          variant="small"
+          weight={schedule.urgency === 'upcoming' ? 'regular' : 'semibold'}
+          color={color}
+        >
+          {formatSchedule(schedule, now, t)}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+/** A task's title above its reminder or due date. `schedule` comes from `getTaskSchedule`. */
+export function TaskSummary({ task, schedule, now, hasIcon = false }) {
   return (
     <Column fill gap="none">
       <Text
@@ -16,15 +36,7 @@ export function TaskSummary({ task, schedule, now }) {
       >
         {task.title}
       </Text>
-      {schedule && (
-        <Text
-          variant="small"
-          weight={schedule.urgency === 'upcoming' ? 'regular' : 'semibold'}
-          color={URGENCY_COLORS[schedule.urgency]}
-        >
-          {formatSchedule(schedule, now, t)}
-        </Text>
-      )}
+      {schedule && <ScheduleLabel schedule={schedule} now={now} hasIcon={hasIcon} />}
     </Column>
   );
 }

@@ -6,13 +6,14 @@ const toDirectory = (kind) => ({ name: 'Professionals', params: { kind } });
 
 /** The destinations that a starter template's `tool` and the Home tiles refer to. */
 export const TOOLS = {
+  dashboard: { route: toTab('Home') },
   afford: { icon: 'wallet-outline', route: toMoneyTool('afford') },
   costs: { icon: 'calculator-outline', route: toMoneyTool('costs') },
   stress: { icon: 'trending-up-outline', route: toMoneyTool('stress') },
   schemes: { icon: 'ribbon-outline', route: toMoneyTool('schemes') },
   situation: { icon: 'wallet-outline', route: { name: 'Situation' } },
   browse: { icon: 'search-outline', route: toTab('Homes', { view: 'browse' }) },
-  savedHomes: { icon: 'heart-outline', route: toTab('Homes', { view: 'saved' }) },
+  savedHomes: { icon: 'albums-outline', route: toTab('Homes', { view: 'saved' }) },
   quiz: { icon: 'compass-outline', route: { name: 'Quiz' } },
   alerts: { icon: 'notifications-outline', route: { name: 'Alerts' } },
   professionals: { icon: 'briefcase-outline', route: { name: 'Professionals' } },

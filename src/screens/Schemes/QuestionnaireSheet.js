@@ -1,11 +1,13 @@
-import { useEffect, useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   BottomSheet,
   Button,
+  CheckIndicator,
   Column,
-  OptionCard,
+  Divider,
+  ListItem,
   ProgressBar,
   Row,
   Text,
@@ -36,14 +38,19 @@ function useQuestionSequence(questions) {
 function ChoiceQuestion({ question, value, onSelect }) {
   const { t } = useTranslation('schemes');
   return (
-    <Column role="radiogroup" aria-label={t(`questions.${question.fact}.title`)} gap="sm">
+    <Column role="radiogroup" aria-label={t(`questions.${question.fact}.title`)} gap="none">
       {question.options.map((option) => (
-        <OptionCard
-          key={String(option)}
-          title={t(`answers.${option}`)}
-          isSelected={option === value}
-          onPress={() => onSelect(option)}
-        />
+        <Fragment key={String(option)}>
+          <ListItem
+            role="radio"
+            aria-checked={option === value}
+            hasHaptic
+            title={t(`answers.${option}`)}
+            trailing={<CheckIndicator isChecked={option === value} />}
+            onPress={() => onSelect(option)}
+          />
+          <Divider />
+        </Fragment>
       ))}
     </Column>
   );

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Icon, Row, Text, Touchable } from '../../components/ui';
@@ -7,12 +6,13 @@ import { SchemeBadges } from './SchemeBadges';
 import { useSchemeText } from './useSchemeText';
 
 function useCardText(result) {
-  const { t } = useTranslation('schemes');
   const { describeCheck, benefitText } = useSchemeText(result);
-  const { scheme, status, decidingCheck } = result;
+  const { scheme, status, checks, decidingCheck } = result;
   if (status === 'not_eligible') return describeCheck(decidingCheck);
   if (decidingCheck) return `${scheme.summary} ${describeCheck(decidingCheck)}`;
-  return `${benefitText ?? scheme.summary} ${t('meetsAllRules')}`;
+  // The last check is the most specific. `benefitText` already states the price.
+  const reason = checks.findLast(({ code }) => !benefitText || code !== 'price');
+  return [benefitText ?? scheme.summary, reason && describeCheck(reason)].filter(Boolean).join(' ');
 }
 
 /** `children` go below the text, outside the card's touch area. */
