@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+import { defineBackgroundCollection } from '../src/api/pushReceiver';
 import { App } from '../src/App';
 import { createDeviceServices } from '../src/services';
 import { createBrowserStandIns } from './standIns';
@@ -20,6 +21,7 @@ const deviceServices = createDeviceServices({ apiUrl: getApiUrl() });
 const services = isBrowser
   ? { ...deviceServices, ...createBrowserStandIns(deviceServices) }
   : deviceServices;
+defineBackgroundCollection(services);
 
 registerRootComponent(() => (
   <App services={services}>

@@ -9,6 +9,7 @@ import { ChatEffects } from '../components/ChatEffects';
 import { JourneyEffects } from '../components/JourneyEffects';
 import { PartnerEffects } from '../components/PartnerEffects';
 import { PhotoUploadEffects } from '../components/PhotoUploadEffects';
+import { ProfessionalEffects } from '../components/ProfessionalEffects';
 import { PushEffects } from '../components/PushEffects';
 import { useTheme } from '../components/ui';
 import { useNotificationRouting } from '../hooks/useNotificationRouting';
@@ -41,6 +42,7 @@ function SessionEffects({ isBuyer }) {
     <>
       <PushEffects />
       <ChatEffects />
+      {!isBuyer && <ProfessionalEffects />}
       {isBuyer && (
         <>
           <JourneyEffects />

@@ -8,6 +8,9 @@ import { createFakeApi } from '../fakes/api';
 import { createFakeServices } from '../fakes/services';
 import { buildUser } from './users';
 
+// React Navigation's tab view updates its state 32 ms after it mounts.
+const TAB_SETTLE_DELAY_MS = 50;
+
 let currentApi = null;
 const stores = [];
 
@@ -29,7 +32,8 @@ afterEach(() => {
 });
 
 /** Lets resolved promises, and the renders that they cause, finish. */
-export const flushUpdates = () => act(() => new Promise((resolve) => setTimeout(resolve)));
+export const flushUpdates = (delayMs = 0) =>
+  act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
 
 async function mountApp(services) {
   render(
@@ -38,6 +42,7 @@ async function mountApp(services) {
     </App>,
   );
   await flushUpdates();
+  await flushUpdates(TAB_SETTLE_DELAY_MS);
 }
 
 /**

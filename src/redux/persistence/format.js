@@ -11,6 +11,7 @@ import { compareMutations } from '../../lib/outbox';
  *   users/<userId>/sync/checkpoint
  *   users/<userId>/outbox/<mutationId>
  *   users/<userId>/local/<key>
+ *   push/{token, shownIds}, which `api/pushReceiver.js` writes without the store
  */
 
 export const DEVICE_PREFIX = 'device/';
