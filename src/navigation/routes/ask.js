@@ -1,1 +1,3 @@
-export const askRoutes = {};
+import { AskScreen } from '../../screens/Ask/AskScreen';
+
+export const askRoutes = { Ask: { component: AskScreen, path: 'ask' } };

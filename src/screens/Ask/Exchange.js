@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Notice, Row } from '../../components/ui';
+import { AnswerCard, AnswerSkeleton } from './AnswerCard';
+import { QuestionBubble } from './QuestionBubble';
+
+function FindProfessionalButton({ kind }) {
+  const { t } = useTranslation('ask');
+  const navigation = useNavigation();
+  return (
+    <Row>
+      <Button
+        isCompact
+        variant="tinted"
+        icon="briefcase-outline"
+        title={t(`findProfessional.${kind}`)}
+        onPress={() => navigation.navigate('Professionals', { kind })}
+      />
+    </Row>
+  );
+}
+
+function FailureNotice({ message, canRetry, onRetry }) {
+  const { t } = useTranslation();
+  return (
+    <Notice tone="danger" title={message}>
+      {canRetry && (
+        <Row>
+          <Button
+            isCompact
+            variant="dangerText"
+            icon="refresh"
+            title={t('actions.tryAgain')}
+            onPress={onRetry}
+          />
+        </Row>
+      )}
+    </Notice>
+  );
+}
+
+export function Exchange({ exchange: { question, askLog, errorMessage }, canRetry, onRetry }) {
+  const professionalKind = askLog?.suggestedProfessionalKind;
+  return (
+    <>
+      <QuestionBubble question={question} />
+      {askLog && <AnswerCard askLog={askLog} />}
+      {professionalKind && <FindProfessionalButton kind={professionalKind} />}
+      {errorMessage && (
+        <FailureNotice
+          message={errorMessage}
+          canRetry={canRetry}
+          onRetry={() => onRetry(question)}
+        />
+      )}
+      {!askLog && !errorMessage && <AnswerSkeleton />}
+    </>
+  );
+}
