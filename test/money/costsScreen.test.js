@@ -63,6 +63,16 @@ describe('invalid text', () => {
     expect(screen.getByText(/looks unfinished/)).toBeOnTheScreen();
   });
 
+  test('is replaced when another phone changes the field', async () => {
+    const { api, emitSocketEvent } = await renderMoney({ budget: COUPLE_FIELDS });
+    fillField('Legal', '1.500');
+
+    api.setRecord('budget', 'current', { legalFee: '1700' });
+    await emitSocketEvent('journey.updated', {});
+
+    expect(getField('Legal')).toHaveDisplayValue('1,700');
+  });
+
   test('is replaced by the slider', async () => {
     await renderMoney({ budget: COUPLE_FIELDS });
     fillField('Deposit', '120');

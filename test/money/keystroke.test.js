@@ -21,8 +21,9 @@ test.each([
 });
 
 test('typing a price writes one outbox entry to storage', async () => {
-  const { services } = await renderMoney({ budget: COUPLE_FIELDS });
-  const multiSet = jest.spyOn(services.storage, 'multiSet');
+  const { services, setIsOnline } = await renderMoney({ budget: COUPLE_FIELDS });
+  await setIsOnline(false);
+  const multiSet = services.storage.multiSet.mockClear();
 
   typeTexts('Property price', '330000');
   await flushUpdates();

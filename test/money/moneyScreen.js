@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { renderApp } from '../support/renderApp';
+import { flushUpdates, renderApp } from '../support/renderApp';
 
 /** Opens the Money tab on `tool`, with `budget` and `scenarios` on the server. */
 export async function renderMoney({
@@ -12,6 +12,7 @@ export async function renderMoney({
   const records = { budget: { current: budget }, scenario: scenarios, ...options.records };
   const app = await renderApp({ ...options, path: `/money?tool=${tool}`, records });
   await screen.findByTestId('hero-figure');
+  await flushUpdates();
   return app;
 }
 

@@ -11,7 +11,7 @@ const getStoredName = (name) => (name === 'depositAmount' ? 'depositPct' : name)
 /**
  * Binds number fields to the stored budget. A valid keystroke is stored at once. Invalid text stays
  * here, and the stored field reverts to its value at focus: typing "120" must not leave 12 behind.
- * An invalid entry lapses when its stored field is changed from elsewhere.
+ * An invalid entry is dropped when its stored field is changed from elsewhere.
  *
  * With `isEntryRetained`, an invalid entry outlives its field, as across the Money tools.
  */
@@ -23,9 +23,11 @@ export function useBudgetForm({ isEntryRetained = false } = {}) {
   const { entryByName, setEntry, clearEntries } = useInvalidEntries();
   const valuesAtFocus = useRef({});
 
-  const invalidEntries = Object.values(entryByName).filter(
-    (entry) => entry && entry.storedValue === storedFields[getStoredName(entry.name)],
-  );
+  const invalidEntries = Object.values(entryByName).filter(Boolean);
+  for (const { name, storedValue } of invalidEntries) {
+    const storedName = getStoredName(name);
+    if (storedValue !== storedFields[storedName]) setEntry(storedName, null);
+  }
   const getInvalidEntry = (name) => invalidEntries.find((entry) => entry.name === name);
 
   function setValue(name, value) {
