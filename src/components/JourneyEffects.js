@@ -2,7 +2,8 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
-import { useReminderPermission } from '../hooks/useReminderPermission';
+import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import { useNotificationSettings } from '../hooks/useNotificationSettings';
 import { useSchemes } from '../hooks/useSchemes';
 import { reconcileReminders } from '../lib/journey';
 import { selectIsForeground } from '../redux/connectionSlice';
@@ -38,7 +39,8 @@ function useReminderSync() {
   const showToast = useToast();
   const tasks = useSelector(selectTasks);
   const isForeground = useSelector(selectIsForeground);
-  const { status } = useReminderPermission();
+  const { status } = useNotificationPermission();
+  const canAlert = useNotificationSettings().reminder && status === 'granted';
   const queue = useRef(Promise.resolve());
 
   // Runs are serialised, and each reads the tasks when it starts.
@@ -47,7 +49,7 @@ function useReminderSync() {
       t('reminder.notificationTitle', { stage: t(`common:stages.${stageIndex}`) });
     const runReconciliation = () =>
       reconcileReminders({
-        tasks: status === 'granted' ? selectTasks(store.getState()) : [],
+        tasks: canAlert ? selectTasks(store.getState()) : [],
         now: new Date(),
         notifications,
         getTitle,
@@ -59,7 +61,7 @@ function useReminderSync() {
 
   useEffect(() => {
     if (status) enqueueReconciliation();
-  }, [tasks, status, isForeground]);
+  }, [tasks, status, canAlert, isForeground]);
 
   // After sign-out there are no reminders, so this cancels any that a run in progress scheduled.
   useEffect(() => () => enqueueReconciliation(), []);

@@ -28,7 +28,7 @@ test('acceptance 1: onboarding gives seven unstarted stages, and no homes or doc
 }) => {
   await openApp(page, { session: await createSession(createEmail()) });
   await page.getByLabel('Your name').fill('Alex');
-  for (const choice of ['I am buying', 'My first home', 'England']) {
+  for (const choice of ['I am buying', 'My first home', 'England', 'Yes, the first']) {
     await page.getByRole('button', { name: 'Continue' }).click();
     await page.getByRole('radio', { name: choice }).click();
   }

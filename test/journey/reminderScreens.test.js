@@ -47,6 +47,18 @@ test('a refused permission is explained, with a link to the settings', async () 
   expect(services.links.openSettings).toHaveBeenCalled();
 });
 
+test('reminders switched off in Settings are not scheduled, and Home says so', async () => {
+  const settings = { reminder: false, alert: true, message: true };
+
+  const { services } = await renderApp({
+    records: RECORDS,
+    handlers: { 'GET SETTINGS_URL': () => settings },
+  });
+
+  expect(await screen.findByText('Reminders are switched off')).toBeOnTheScreen();
+  await waitFor(() => expect(listScheduled(services)).toEqual([]));
+});
+
 test('a past time is refused inline', async () => {
   const { services } = await renderApp({ path: TASK_PATH });
   await switchReminderOn();

@@ -15,11 +15,11 @@ import {
 } from '../../components/ui';
 import { SPACING } from '../../constants/theme';
 import { useNow } from '../../hooks/useNow';
-import { useReminderPermission } from '../../hooks/useReminderPermission';
 import { listScheduledTasks } from '../../lib/journey';
 import { selectTasks } from '../../redux/journeySelectors';
-import { PermissionNotice } from '../Journey/PermissionNotice';
+import { ReminderNotice } from '../Journey/ReminderNotice';
 import { SCHEDULE_ICONS, TaskSummary } from '../Journey/TaskSummary';
+import { useOpenTool } from '../Journey/tools';
 import { useTaskActions } from '../Journey/useTaskActions';
 
 const INITIAL_ROW_COUNT = 3;
@@ -54,7 +54,7 @@ export function ReminderList() {
   const { t } = useTranslation('dashboard');
   const tasks = useSelector(selectTasks);
   const now = useNow();
-  const permission = useReminderPermission();
+  const openTool = useOpenTool();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const entries = listScheduledTasks(tasks, now);
   if (entries.length === 0) return null;
@@ -75,7 +75,9 @@ export function ReminderList() {
           />
         )}
       </ListCard>
-      {hasPendingReminder && <PermissionNotice permission={permission} />}
+      {hasPendingReminder && (
+        <ReminderNotice onOpenSettings={() => openTool('notificationSettings')} />
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useGetDocumentsQuery } from '../../api/documents';
 import {
   Card,
   Column,
@@ -32,18 +33,17 @@ function NavigationTile({ icon, title, subtitle, onPress }) {
 export function ToolTiles({ partner }) {
   const { t } = useTranslation('dashboard');
   const openTool = useOpenTool();
-
-  function getToolProps(toolId) {
-    const isLinked = toolId === 'partner' && partner;
-    return {
-      icon: TOOLS[toolId].icon,
-      title: t(`tools.${toolId}.title`),
-      subtitle: isLinked
-        ? t('partner.linked', { name: partner.displayName })
-        : t(`tools.${toolId}.subtitle`),
-      onPress: () => openTool(toolId),
-    };
-  }
+  const fileCount = useGetDocumentsQuery().data?.items.length;
+  const statusByToolId = {
+    documents: fileCount && t('tools.documents.fileCount', { count: fileCount }),
+    partner: partner && t('partner.linked', { name: partner.displayName }),
+  };
+  const getToolProps = (toolId) => ({
+    icon: TOOLS[toolId].icon,
+    title: t(`tools.${toolId}.title`),
+    subtitle: statusByToolId[toolId] || t(`tools.${toolId}.subtitle`),
+    onPress: () => openTool(toolId),
+  });
 
   return (
     <>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, Notice, useToast } from '../../components/ui';
-import { findUnfinishedStage, STAGE_COUNT } from '../../lib/journey';
+import { findUnfinishedStage } from '../../lib/journey';
 import { updateJourney } from '../../redux/journeyActions';
 import {
   selectCurrentStage,
@@ -68,12 +68,13 @@ export function StageActions({ stage }) {
       />
     );
   }
-  if (stage.index === STAGE_COUNT) return null;
+  const laterStage = stages.slice(stage.index).find(({ status }) => status !== 'done');
+  if (!laterStage) return null;
   return (
     <Button
       variant="tinted"
-      title={t('stage.moveOn', { name: t(`common:stages.${stage.index + 1}`) })}
-      onPress={() => moveToStage(stage.index + 1)}
+      title={t('stage.moveOn', { name: t(`common:stages.${laterStage.index}`) })}
+      onPress={() => moveToStage(laterStage.index)}
     />
   );
 }

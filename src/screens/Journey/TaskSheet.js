@@ -13,11 +13,11 @@ import {
   TextField,
 } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
-import { useReminderPermission } from '../../hooks/useReminderPermission';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { getDefaultReminderDate } from '../../lib/journey';
 import { addTask, updateTask } from '../../redux/journeyActions';
 import { DueDateField } from './DueDateField';
-import { PermissionNotice } from './PermissionNotice';
+import { ReminderNotice } from './ReminderNotice';
 import { ReminderPicker } from './ReminderPicker';
 import { TOOLS, useOpenTool } from './tools';
 import { useTaskActions } from './useTaskActions';
@@ -54,15 +54,15 @@ function TaskShortcuts({ task, isPrimary, onOpenTool, onToggleDone }) {
   );
 }
 
-function ReminderField({ form, now, isTaskDone }) {
+function ReminderField({ form, now, isTaskDone, onOpenSettings }) {
   const { t } = useTranslation('journey');
-  const permission = useReminderPermission();
+  const { requestPermission } = useNotificationPermission();
   const { remindAt } = form.draft;
   const changeReminder = (date) => form.updateDraft({ remindAt: date?.toISOString() ?? null });
 
   function toggleReminder(isOn) {
     changeReminder(isOn ? getDefaultReminderDate(now) : null);
-    if (isOn) permission.requestPermission();
+    if (isOn) requestPermission();
   }
 
   return (
@@ -82,7 +82,7 @@ function ReminderField({ form, now, isTaskDone }) {
             error={form.reminderError}
             onChange={changeReminder}
           />
-          <PermissionNotice permission={permission} />
+          <ReminderNotice onOpenSettings={onOpenSettings} />
         </>
       )}
     </Column>
@@ -154,7 +154,12 @@ export function TaskSheet({ task, stageIndex, onClose }) {
           onToggleDone={() => saveTask(() => toggleTask(task))}
         />
       )}
-      <ReminderField form={form} now={now} isTaskDone={task?.done} />
+      <ReminderField
+        form={form}
+        now={now}
+        isTaskDone={task?.done}
+        onOpenSettings={() => saveTask(() => openTool('notificationSettings'))}
+      />
       <Column gap="none">
         <Divider />
         <DueDateField

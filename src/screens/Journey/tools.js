@@ -4,8 +4,9 @@ const toTab = (screen, params) => ({ name: 'Tabs', params: { screen, params } })
 const toMoneyTool = (tool) => toTab('Money', { tool });
 const toDirectory = (kind) => ({ name: 'Professionals', params: { kind } });
 
-/** The destinations that a starter template's `tool` and the Home tiles refer to. */
+/** The destinations that a starter template's `tool` and the Home and Journey screens refer to. */
 export const TOOLS = {
+  notificationSettings: { route: { name: 'NotificationSettings' } },
   dashboard: { route: toTab('Home') },
   afford: { icon: 'wallet-outline', route: toMoneyTool('afford') },
   costs: { icon: 'calculator-outline', route: toMoneyTool('costs') },

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice';
+import { Button, Notice, Row } from '../../components/ui';
+import { useNotificationSettings } from '../../hooks/useNotificationSettings';
+
+/** Renders only while reminders cannot alert: switched off in the app, or blocked by the phone. */
+export function ReminderNotice({ onOpenSettings }) {
+  const { t } = useTranslation('journey');
+  if (useNotificationSettings().reminder) {
+    return <NotificationPermissionNotice message={t('reminder.permissionMessage')} />;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon="notifications-off-outline"
+      title={t('reminder.muted.title')}
+      message={t('reminder.muted.message')}
+    >
+      <Row>
+        <Button
+          isCompact
+          variant="text"
+          title={t('reminder.muted.action')}
+          onPress={onOpenSettings}
+        />
+      </Row>
+    </Notice>
+  );
+}
