@@ -3,59 +3,98 @@ import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from './ui';
 
-const GROUND_Y = 82;
+// Coordinates are in the 150 × 100 view box, where the ground is at y = 82.
+const createWindowRow = (y, xs) => xs.map((x) => ({ x, y }));
 
-// Coordinates are in the 150 × 100 view box; a window is the [x, y] of its top-left corner.
+const GROUND_FLOOR_WINDOWS = createWindowRow(65, [56, 85]);
+const FIRST_FLOOR_WINDOWS = createWindowRow(49, [56, 70.5, 85]);
+
 const HOUSE = {
-  wall: 'M49 82V44L75 23l26 21v38Z',
-  roof: 'M43 47 75 21l32 26',
-  chimney: 'M88 22h7v15h-7Z',
-  windows: [
-    [56, 46],
-    [70, 46],
-    [84, 46],
-    [56, 64],
-    [84, 64],
-  ],
+  wall: 'M50 82V46l25-20 25 20v36Z',
+  roof: 'M45 48 75 24l30 24-30-24Z',
+  chimney: 'M87 26h6v13l-6-4Z',
+  windows: [...GROUND_FLOOR_WINDOWS, ...FIRST_FLOOR_WINDOWS],
 };
-const BUILDINGS = {
+
+const BUILDINGS_BY_TYPE = {
   bungalow: {
-    wall: 'M38 82V58l17-18h40l17 18v24Z',
-    roof: 'M34 58l19-19h44l19 19Z',
-    chimney: 'M84 30h7v10h-7Z',
-    windows: [
-      [43, 64],
-      [55, 64],
-      [85, 64],
-      [97, 64],
-    ],
+    wall: 'M40 82V58h70v24Z',
+    roof: 'M37 58l17-16h42l17 16Z',
+    chimney: 'M85 34h6v8h-6Z',
+    windows: createWindowRow(65, [44, 56, 85, 97]),
   },
   flat: {
-    wall: 'M49 82V20h52v62Z',
-    roof: 'M47 20h56',
-    chimney: 'M84 12h11v8H84Z',
-    windows: [...HOUSE.windows, [56, 28], [70, 28], [84, 28]],
+    wall: 'M50 82V27h50v55Z',
+    roof: 'M49 26h52Z',
+    chimney: 'M84 19h11v7H84Z',
+    windows: [...HOUSE.windows, ...createWindowRow(33, [56, 70.5, 85])],
   },
 };
+
+/** Colour token names. A home's id picks one, which helps to tell drawn homes apart. */
+const PALETTES = [
+  { roof: 'chartLine', door: 'rating' },
+  { roof: 'danger', door: 'chartLine' },
+  { roof: 'chartFees', door: 'danger' },
+  { roof: 'rating', door: 'chartFees' },
+  { roof: 'foregroundMuted', door: 'danger' },
+  { roof: 'warning', door: 'chartLine' },
+];
+
+function choosePalette(id) {
+  const checksum = [...id].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return PALETTES[checksum % PALETTES.length];
+}
 
 function Tree({ x, radius, colors }) {
   return (
     <G>
-      <Circle cx={x} cy={70 - radius} r={radius} fill={colors.chartFees} opacity={0.55} />
+      <Circle cx={x} cy={72 - radius} r={radius} fill={colors.chartFees} opacity={0.6} />
       <Path
-        d={`M${x} ${72 - radius}V${GROUND_Y}`}
+        d={`M${x} 82V${70 - radius}M${x} ${76 - radius}l4-4`}
         stroke={colors.success}
-        strokeWidth={2}
+        strokeWidth={1.5}
         strokeLinecap="round"
       />
     </G>
   );
 }
 
-/** Fills its parent with a drawing of a home of the given `type`, in the theme's colours. */
-export function HomeDrawing({ type }) {
+function Landscape({ colors }) {
+  return (
+    <G>
+      <Rect width={150} height={100} fill={colors.accentBorder} opacity={0.4} />
+      <Circle cx={114} cy={47} r={7} fill={colors.heroTax} />
+      <Path
+        d="M24 46a4 4 0 0 1 1-8 6 6 0 0 1 11-1 4.5 4.5 0 0 1 2 9Z"
+        fill={colors.white}
+        opacity={0.7}
+      />
+      <Ellipse cx={20} cy={92} rx={70} ry={26} fill={colors.chartFees} opacity={0.18} />
+      <Ellipse cx={135} cy={94} rx={60} ry={24} fill={colors.chartFees} opacity={0.18} />
+      <Rect y={82} width={150} height={18} fill={colors.chartFees} opacity={0.3} />
+      <Path d="M70 82h10l6 18H64Z" fill={colors.white} opacity={0.6} />
+      <Tree x={29} radius={10} colors={colors} />
+      <Tree x={121} radius={8} colors={colors} />
+    </G>
+  );
+}
+
+function Window({ x, y, colors }) {
+  return (
+    <G>
+      <Rect x={x} y={y} width={9} height={10} rx={1} fill={colors.heroDeposit} />
+      <Path d={`M${x + 4.5} ${y}v10M${x} ${y + 5}h9`} stroke={colors.surface} strokeWidth={0.8} />
+    </G>
+  );
+}
+
+/** Fills its parent with a drawing of the home's type, in the theme's colours. */
+export function HomeDrawing({ home }) {
   const { colors } = useTheme();
-  const { wall, roof, chimney, windows } = BUILDINGS[type] ?? HOUSE;
+  const { wall, roof, chimney, windows } = BUILDINGS_BY_TYPE[home.type] ?? HOUSE;
+  const palette = choosePalette(home.id);
+  const roofColor = colors[palette.roof];
   return (
     <Svg
       width="100%"
@@ -64,36 +103,15 @@ export function HomeDrawing({ type }) {
       preserveAspectRatio="xMidYMid slice"
       style={StyleSheet.absoluteFill}
     >
-      <Rect width={150} height={100} fill={colors.accentBorder} opacity={0.45} />
-      <Circle cx={120} cy={24} r={8} fill={colors.heroTax} />
-      <Ellipse cx={20} cy={92} rx={70} ry={26} fill={colors.accentBorder} opacity={0.6} />
-      <Ellipse cx={135} cy={94} rx={60} ry={24} fill={colors.accentBorder} opacity={0.6} />
-      <Tree x={25} radius={11} colors={colors} />
-      <Tree x={126} radius={9} colors={colors} />
-      <Path d={chimney} fill={colors.chartDeposit} />
+      <Landscape colors={colors} />
+      <Path d={chimney} fill={roofColor} opacity={0.75} />
       <Path d={wall} fill={colors.surface} />
-      <Path
-        d={roof}
-        fill={roof.endsWith('Z') ? colors.primary : 'none'}
-        stroke={colors.primary}
-        strokeWidth={5}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-      {windows.map(([x, y]) => (
-        <Rect
-          key={`${x}:${y}`}
-          x={x}
-          y={y}
-          width={10}
-          height={11}
-          rx={1.5}
-          fill={colors.heroDeposit}
-        />
+      <Path d={roof} fill={roofColor} stroke={roofColor} strokeWidth={4.5} strokeLinejoin="round" />
+      {windows.map(({ x, y }) => (
+        <Window key={`${x}:${y}`} x={x} y={y} colors={colors} />
       ))}
-      <Path d="M70 82V68a5 5 0 0 1 10 0v14Z" fill={colors.rating} />
-      <Rect y={GROUND_Y} width={150} height={18} fill={colors.accentBorder} />
-      <Path d="M70 82h10l6 18H64Z" fill={colors.surface} opacity={0.6} />
+      <Path d="M70 82V69a5 5 0 0 1 10 0v13Z" fill={colors[palette.door]} />
+      <Circle cx={77.5} cy={75} r={0.8} fill={colors.surface} />
     </Svg>
   );
 }

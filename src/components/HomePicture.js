@@ -33,7 +33,7 @@ export function HomePicture({ home, picture = listPictures(home)[0], style }) {
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <HomeDrawing type={home.type} />
+        <HomeDrawing home={home} />
       )}
     </View>
   );

@@ -6,7 +6,7 @@ import { RADII, SPACING } from '../constants/theme';
 import { useMoneyFormat } from '../hooks/useMoneyFormat';
 import { describeHomeAndArea } from '../lib/homes';
 import { getCurrency } from '../lib/money';
-import { selectRulesByRegion } from '../redux/budgetSelectors';
+import { selectRegionRules } from '../redux/localValuesSlice';
 import { selectRaters } from '../redux/homeSelectors';
 import { HomePicture } from './HomePicture';
 import { RatingStars } from './RatingStars';
@@ -61,7 +61,7 @@ function Summary({ home }) {
   const { t } = useTranslation('homes');
   const styles = useStyles();
   const formatMoney = useMoneyFormat();
-  const currency = getCurrency(useSelector(selectRulesByRegion)[home.region]);
+  const currency = getCurrency(useSelector(selectRegionRules)[home.region]);
   const description = describeHomeAndArea(home, t);
   return (
     <Column fill gap="none">

@@ -28,9 +28,8 @@ export const addManualHome =
   ({ address, price, region, ...optionalFields }) =>
   (dispatch, _getState, { services }) => {
     const propertyId = services.createId();
-    dispatch(
-      editRecord({ entity: 'property', key: propertyId, fields: { address, price, region } }),
-    );
+    const fields = { address, price, region, source: 'manual' };
+    dispatch(editRecord({ entity: 'property', key: propertyId, fields }));
     dispatch(markSaved(propertyId, optionalFields));
   };
 
@@ -41,6 +40,7 @@ export const restoreHome = (propertyId) => editHome(propertyId, { isDeleted: fal
 
 /** `value` is 1 to 5, or null to clear the user's rating. */
 export const rateHome = (propertyId, value) => (dispatch, getState) => {
-  const key = `${propertyId}:${selectUser(getState()).id}`;
-  dispatch(editRecord({ entity: 'rating', key, fields: { value } }));
+  const userId = selectUser(getState()).id;
+  const fields = { propertyId, userId, value };
+  dispatch(editRecord({ entity: 'rating', key: `${propertyId}:${userId}`, fields }));
 };

@@ -10,8 +10,7 @@ const getSavedTimeMs = (home) => Date.parse(home.savedAt) || 0;
 
 const selectRatingsByPropertyId = createSelector([selectRecords('rating')], (records) => {
   const ratingsByPropertyId = {};
-  for (const [key, { value }] of Object.entries(records)) {
-    const [propertyId, userId] = key.split(':');
+  for (const { propertyId, userId, value } of Object.values(records)) {
     (ratingsByPropertyId[propertyId] ??= {})[userId] = value ?? null;
   }
   return ratingsByPropertyId;

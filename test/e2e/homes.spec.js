@@ -2,20 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import { createAccount, expect, openApp, setIsOnline, test, writeRecords } from './support';
+import { fillNumberField } from './support/numberFields';
 
 const SAVED_PATH = '/homes?view=saved';
 const PICTURE_PATH = 'server/dev/pictures/interior_kitchen.webp';
 
-async function fillField(page, name, text) {
-  const field = page.getByRole('textbox', { name, exact: true });
-  await field.click();
-  await field.fill(text);
-}
-
 async function addHome(page, { address, price, region }) {
   await page.getByRole('button', { name: 'Add a home', exact: true }).click();
-  await fillField(page, 'Address', address);
-  await fillField(page, 'Asking price', price);
+  await page.getByLabel('Address').fill(address);
+  await fillNumberField(page, 'Asking price', price);
   if (region) {
     await page.getByRole('button', { name: /^Region/ }).click();
     await page.getByRole('radio', { name: region }).click();
@@ -41,7 +36,7 @@ test('adds three homes, compares them, fills a gap and shares the result', async
   await expect(page.getByLabel('Usk View, LTT / Stamp duty, £4,500')).toBeVisible();
 
   await page.getByLabel('Usk View, Council tax, not known').click();
-  await fillField(page, 'Council tax a year', '1,800');
+  await fillNumberField(page, 'Council tax a year', '1,800');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByLabel('Usk View, Council tax, £150')).toBeVisible();
 

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { renderApp } from '../support/renderApp';
 import { buildPartner, PARTNER_ID, USER_ID } from '../support/users';
-import { ALDER_ID, buildRecords, LINDEN_ID, MILL_ID } from './fixtures';
+import { ALDER_ID, buildRatings, buildRecords, LINDEN_ID, MILL_ID } from './fixtures';
 import { fillField, pressButton, pressRadio } from './interactions';
 
 const renderComparison = (options) =>
@@ -69,9 +70,7 @@ test('pressing a missing rating rates the home', async () => {
   fireEvent.press(screen.getByLabelText('Alder Road, Your rating, not known'));
   pressRadio('4 stars');
 
-  await waitFor(() =>
-    expect(api.records.rating).toEqual({ [`${ALDER_ID}:${USER_ID}`]: { value: 4 } }),
-  );
+  await waitFor(() => expect(api.records.rating).toEqual(buildRatings([ALDER_ID, USER_ID, 4])));
 });
 
 test('editing the footer reprices every home', async () => {
@@ -90,10 +89,21 @@ test('editing the footer reprices every home', async () => {
 test('shows a partner’s rating when it changes', async () => {
   const { api, emitSocketEvent } = await renderComparison({ partner: buildPartner() });
 
-  api.setRecord('rating', `${LINDEN_ID}:${PARTNER_ID}`, { value: 2 });
+  api.records.rating = buildRatings([LINDEN_ID, PARTNER_ID, 2]);
   await emitSocketEvent('rating.changed', {});
 
   expect(await screen.findByLabelText('Linden Avenue, Tom’s rating, 2 out of 5')).toBeOnTheScreen();
+});
+
+test('names the home beside each value when large text leaves no room for columns', async () => {
+  await renderComparison();
+  const defaultWindow = Dimensions.get('window');
+
+  act(() => Dimensions.set({ window: { ...defaultWindow, width: 320, fontScale: 3 } }));
+  const cell = screen.getByLabelText('Linden Avenue, Price, £335,000');
+
+  expect(cell).toHaveTextContent('Linden Avenue£335,000');
+  act(() => Dimensions.set({ window: defaultWindow }));
 });
 
 test('warns about a short lease', async () => {

@@ -75,3 +75,12 @@ export function buildRecords({ properties = THREE_HOMES, savedHomes = {}, ...oth
     ...otherRecords,
   };
 }
+
+/** Returns `rating` records from `[propertyId, userId, value]` tuples. */
+export const buildRatings = (...ratings) =>
+  Object.fromEntries(
+    ratings.map(([propertyId, userId, value]) => [
+      `${propertyId}:${userId}`,
+      { propertyId, userId, value },
+    ]),
+  );

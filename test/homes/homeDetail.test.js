@@ -2,10 +2,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '../support/renderApp';
 import { USER_ID } from '../support/users';
-import { ALDER, ALDER_ID, buildRecords } from './fixtures';
+import { ALDER, ALDER_ID, buildRatings, buildRecords } from './fixtures';
 import { fillField, pressButton, pressRadio } from './interactions';
 
 const PATH = `/properties/${ALDER_ID}`;
+
+const createFeedHandlers = ({ isListed }) => ({
+  'GET /properties/{property_id}': () => ({ id: ALDER_ID, source: 'feed', isListed, ...ALDER }),
+});
 
 const renderSavedHome = (fields) =>
   renderApp({ path: PATH, records: buildRecords({ savedHomes: { [ALDER_ID]: fields } }) });
@@ -17,7 +21,7 @@ describe('a saved home', () => {
   test('shows its costs and budget badge', async () => {
     await renderSavedHome();
 
-    for (const text of ['Within budget', '£36,750', '£1,250', '£3,250', '£1,808']) {
+    for (const text of ['Within budget', '£36,750', '£1,250', '£3,250 left over', '£1,808']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
   });
@@ -40,15 +44,17 @@ describe('a saved home', () => {
   });
 
   test('pressing the current rating clears it', async () => {
-    const ratingKey = `${ALDER_ID}:${USER_ID}`;
+    const rating = buildRatings([ALDER_ID, USER_ID, 3]);
     const { api } = await renderApp({
       path: PATH,
-      records: buildRecords({ rating: { [ratingKey]: { value: 3 } } }),
+      records: buildRecords({ rating }),
     });
 
     pressRadio('3 stars');
 
-    await waitFor(() => expect(api.records.rating[ratingKey]).toEqual({ value: null }));
+    await waitFor(() =>
+      expect(api.records.rating).toEqual(buildRatings([ALDER_ID, USER_ID, null])),
+    );
   });
 
   test('takes a status', async () => {
@@ -89,6 +95,17 @@ describe('a saved home', () => {
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Lovely light');
   });
 
+  test('outlives its listing, and says that it was taken down', async () => {
+    await renderApp({
+      path: PATH,
+      records: buildRecords(),
+      handlers: createFeedHandlers({ isListed: false }),
+    });
+
+    expect(await screen.findByText(/has been taken down/)).toBeOnTheScreen();
+    expect(screen.getByText('Your view')).toBeOnTheScreen();
+  });
+
   test('opens its listing link', async () => {
     const { services } = await renderSavedHome({ listingUrl: 'https://example.com/14' });
 
@@ -117,12 +134,11 @@ describe('a saved home', () => {
 });
 
 describe('a listing that is not saved', () => {
-  const handlers = {
-    'GET /properties/{property_id}': () => ({ id: ALDER_ID, source: 'feed', ...ALDER }),
-  };
-
   test('is saved in one press, offline too', async () => {
-    const { setIsOnline } = await renderApp({ path: PATH, handlers });
+    const { setIsOnline } = await renderApp({
+      path: PATH,
+      handlers: createFeedHandlers({ isListed: true }),
+    });
     await screen.findByText('14 Alder Road, Heaton Moor');
     await setIsOnline(false);
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../support/renderApp';
 import { buildPartner, PARTNER_ID, USER_ID } from '../support/users';
-import { ALDER, ALDER_ID, buildHomeId, buildRecords } from './fixtures';
+import { ALDER, ALDER_ID, buildHomeId, buildRatings, buildRecords } from './fixtures';
 
 const renderSavedView = (options) => renderApp({ path: '/homes?view=saved', ...options });
 
@@ -16,10 +16,7 @@ test('a new account has no saved homes', async () => {
 });
 
 test('shows “Our homes” with both ratings when linked', async () => {
-  const rating = {
-    [`${ALDER_ID}:${USER_ID}`]: { value: 5 },
-    [`${ALDER_ID}:${PARTNER_ID}`]: { value: 4 },
-  };
+  const rating = buildRatings([ALDER_ID, USER_ID, 5], [ALDER_ID, PARTNER_ID, 4]);
 
   await renderSavedView({ partner: buildPartner(), records: buildRecords({ rating }) });
 

@@ -2,18 +2,20 @@ import { View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { createThemedStyles, Text, Touchable } from '../ui';
-import { getLayoutStyles, MAX_FONT_SCALE } from './layout';
+import { addBreakOpportunities } from './layout';
 
-function ColumnHeader({ column: { title, subtitle, picture, onPress }, isDense }) {
+// The header is pinned, so it must leave room for the rows under large text.
+const MAX_FONT_SCALE = 1.2;
+
+function ColumnHeader({ column: { title, subtitle, picture, onPress }, layout }) {
   const styles = useStyles();
-  const layout = getLayoutStyles(isDense);
   const Container = onPress ? Touchable : View;
   return (
-    <Container accessible onPress={onPress} style={layout.column}>
+    <Container accessible onPress={onPress} style={layout.styles.column}>
       {picture && <View style={styles.picture}>{picture}</View>}
-      <View style={layout.cellPadding}>
+      <View style={[layout.styles.cellPadding, styles.captions]}>
         <Text
-          variant={isDense ? 'caption' : 'small'}
+          variant={layout.isDense ? 'caption' : 'small'}
           weight="semibold"
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -22,7 +24,7 @@ function ColumnHeader({ column: { title, subtitle, picture, onPress }, isDense }
         </Text>
         {Boolean(subtitle) && (
           <Text variant="caption" color="foregroundMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {subtitle}
+            {addBreakOpportunities(subtitle)}
           </Text>
         )}
       </View>
@@ -30,14 +32,12 @@ function ColumnHeader({ column: { title, subtitle, picture, onPress }, isDense }
   );
 }
 
-export function ColumnHeaders({ columns, isDense, style }) {
-  const styles = useStyles();
-  const layout = getLayoutStyles(isDense);
+export function ColumnHeaders({ columns, layout }) {
   return (
-    <View style={[styles.header, style]}>
-      <View style={[layout.columns, layout.cardPadding]}>
+    <View style={[useStyles().header, layout.styles.margin]}>
+      <View style={[layout.styles.columns, layout.styles.cardPadding]}>
         {columns.map((column) => (
-          <ColumnHeader key={column.key} column={column} isDense={isDense} />
+          <ColumnHeader key={column.key} column={column} layout={layout} />
         ))}
       </View>
     </View>
@@ -47,4 +47,5 @@ export function ColumnHeaders({ columns, isDense, style }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { paddingBottom: SPACING.sm, borderBottomWidth: 1, borderBottomColor: colors.track },
   picture: { marginBottom: 6, marginHorizontal: 1 },
+  captions: { paddingRight: 0 },
 }));

@@ -6,9 +6,8 @@ import { SPACING } from '../../constants/theme';
 import { keepDifferences } from '../../lib/compare';
 import { Column, Icon, Notice, Row, Switch, Text } from '../ui';
 import { ColumnHeaders } from './ColumnHeaders';
+import { useTableLayout } from './layout';
 import { RowGroup } from './RowGroup';
-
-const DENSE_COLUMN_COUNT = 4;
 
 function Toolbar({ isDifferencesOnly, onChangeDifferencesOnly }) {
   const { t } = useTranslation('compare');
@@ -48,13 +47,12 @@ export function CompareTable({ columns, groups, footer, onEditCell }) {
   const { t } = useTranslation('compare');
   const [isDifferencesOnly, setIsDifferencesOnly] = useState(false);
   const visibleGroups = isDifferencesOnly ? keepDifferences(groups) : groups;
-  const isDense = columns.length >= DENSE_COLUMN_COUNT;
-  const marginStyle = isDense ? styles.denseMargin : styles.margin;
+  const layout = useTableLayout(columns.length);
 
   return (
     <Column fill gap="none">
-      <ColumnHeaders columns={columns} isDense={isDense} style={marginStyle} />
-      <ScrollView contentContainerStyle={[styles.content, marginStyle]}>
+      <ColumnHeaders columns={columns} layout={layout} />
+      <ScrollView contentContainerStyle={[styles.content, layout.styles.margin]}>
         <Toolbar
           isDifferencesOnly={isDifferencesOnly}
           onChangeDifferencesOnly={setIsDifferencesOnly}
@@ -64,7 +62,7 @@ export function CompareTable({ columns, groups, footer, onEditCell }) {
             key={group.key}
             group={group}
             columns={columns}
-            isDense={isDense}
+            layout={layout}
             onEditCell={onEditCell}
           />
         ))}
@@ -76,8 +74,6 @@ export function CompareTable({ columns, groups, footer, onEditCell }) {
 }
 
 const styles = StyleSheet.create({
-  margin: { paddingHorizontal: SPACING.md },
-  denseMargin: { paddingHorizontal: SPACING.sm },
   content: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
   toolbar: { marginBottom: -SPACING.sm, paddingHorizontal: SPACING.md },
 });

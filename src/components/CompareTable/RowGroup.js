@@ -2,11 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { Card, Divider, Text } from '../ui';
-import { getLayoutStyles } from './layout';
 import { TableCell } from './TableCell';
 
-function TableRow({ row, columns, isDense, onEditCell }) {
-  const layout = getLayoutStyles(isDense);
+function TableRow({ row, columns, layout, onEditCell }) {
   return (
     <>
       {/* Each cell's label repeats the caption, so a screen reader skips it. */}
@@ -14,18 +12,18 @@ function TableRow({ row, columns, isDense, onEditCell }) {
         aria-hidden
         variant="caption"
         color="foregroundMuted"
-        style={[styles.caption, layout.cellPadding]}
+        style={[styles.caption, layout.styles.cellPadding]}
       >
         {row.label}
       </Text>
-      <View style={layout.columns}>
+      <View style={!layout.isStacked && layout.styles.columns}>
         {row.cells.map((cell, index) => (
           <TableCell
             key={columns[index].key}
             cell={cell}
             row={row}
             column={columns[index]}
-            isDense={isDense}
+            layout={layout}
             onEdit={onEditCell}
           />
         ))}
@@ -34,17 +32,16 @@ function TableRow({ row, columns, isDense, onEditCell }) {
   );
 }
 
-export function RowGroup({ group, ...rowProps }) {
-  const layout = getLayoutStyles(rowProps.isDense);
+export function RowGroup({ group, columns, layout, onEditCell }) {
   return (
-    <Card style={[styles.card, layout.cardPadding]}>
-      <Text role="heading" variant="headline" style={layout.cellPadding}>
+    <Card style={[styles.card, layout.styles.cardPadding]}>
+      <Text role="heading" variant="headline" style={layout.styles.cellPadding}>
         {group.title}
       </Text>
       {group.rows.map((row, index) => (
         <View key={row.key}>
           {index > 0 && <Divider />}
-          <TableRow row={row} {...rowProps} />
+          <TableRow row={row} columns={columns} layout={layout} onEditCell={onEditCell} />
         </View>
       ))}
     </Card>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { pickChangedFields, TEXT_LIMITS, validateHomeDraft } from '../../lib/homes';
-import { selectRulesByRegion } from '../../redux/budgetSelectors';
+import { selectRegionRules } from '../../redux/localValuesSlice';
 import { useInvalidEntries } from '../numberFields';
 
 /**
@@ -12,7 +12,7 @@ import { useInvalidEntries } from '../numberFields';
  */
 export function useHomeForm(home, fields) {
   const { t } = useTranslation('homes');
-  const rulesByRegion = useSelector(selectRulesByRegion);
+  const rulesByRegion = useSelector(selectRegionRules);
   const entries = useInvalidEntries();
   const [edits, setEdits] = useState({});
   const [hasSubmitted, setHasSubmitted] = useState(false);

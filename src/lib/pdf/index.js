@@ -6,6 +6,7 @@ import { STYLESHEET } from './stylesheet';
  * @property {string} text
  * @property {string} [detail] Smaller second line.
  * @property {boolean} [isBest] Adds a tint and a tick.
+ * @property {boolean} [isRating] Adds a star.
  *
  * @typedef {object} PdfSection
  * @property {string} [title]
@@ -24,8 +25,9 @@ const LOGO = html`<svg viewBox="0 0 24 24" fill="currentColor">
   />
 </svg>`;
 
-function renderCellContent({ text, detail, isBest }) {
-  return html`${isBest && '✓ '}${text}${detail && html`<small>${detail}</small>`}`;
+function renderCellContent({ text, detail, isBest, isRating }) {
+  const value = html`${isBest && '✓ '}${text}${isRating && ' ★'}`;
+  return html`${value}${detail && html`<small>${detail}</small>`}`;
 }
 
 function renderRow({ label, cells, isTotal }) {

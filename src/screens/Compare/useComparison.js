@@ -4,7 +4,8 @@ import { useSelector } from 'react-redux';
 
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { buildComparison } from '../../lib/compare';
-import { selectBudget, selectHomePricer, selectRulesByRegion } from '../../redux/budgetSelectors';
+import { selectBudget, selectHomePricer } from '../../redux/budgetSelectors';
+import { selectRegionRules } from '../../redux/localValuesSlice';
 import { selectPriorityIds, selectRaters } from '../../redux/homeSelectors';
 
 /** Returns `buildComparison` of `homes` for the signed-in buyer. */
@@ -13,7 +14,7 @@ export function useComparison(homes) {
   const formatMoney = useMoneyFormat();
   const budget = useSelector(selectBudget);
   const priceHome = useSelector(selectHomePricer);
-  const rulesByRegion = useSelector(selectRulesByRegion);
+  const rulesByRegion = useSelector(selectRegionRules);
   const raters = useSelector(selectRaters);
   const priorityIds = useSelector(selectPriorityIds);
   return useMemo(

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Card, Column, Divider, Notice, Row, Text } from '../../components/ui';
+import { Badge, Card, Column, Divider, Notice, Row, Text } from '../../components/ui';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { calculateMonthlyCosts } from '../../lib/homes';
 import {
@@ -13,13 +13,21 @@ import {
   isPositive,
   MAX_RATE_RISE,
 } from '../../lib/money';
-import { selectBudget, selectRulesByRegion } from '../../redux/budgetSelectors';
+import { selectBudget } from '../../redux/budgetSelectors';
+import { selectRegionRules } from '../../redux/localValuesSlice';
 
-/** `unknownFields` makes the amount a lower bound. */
-function CostLine({ label, amount, unknownFields = [], currency, isTotal = false, color }) {
+/** Returns a formatter for `{amount, unknownFields}`; unknown parts make the amount a lower bound. */
+function useSumFormat() {
   const { t } = useTranslation('compare');
-  const value = useMoneyFormat()(amount, { currency });
-  const isLowerBound = amount !== null && unknownFields.length > 0;
+  const formatMoney = useMoneyFormat();
+  return ({ amount, unknownFields = [], currency }) => {
+    const value = formatMoney(amount, { currency });
+    return amount !== null && unknownFields.length > 0 ? t('atLeast', { value }) : value;
+  };
+}
+
+function CostLine({ label, isTotal = false, ...sum }) {
+  const formatSum = useSumFormat();
   const variant = isTotal ? 'headline' : 'body';
   return (
     <Row accessible spread>
@@ -33,20 +41,26 @@ function CostLine({ label, amount, unknownFields = [], currency, isTotal = false
       <Text
         variant={variant}
         weight={isTotal ? 'bold' : 'medium'}
-        color={color}
         align="right"
         style={styles.value}
       >
-        {isLowerBound ? t('atLeast', { value }) : value}
+        {formatSum(sum)}
       </Text>
     </Row>
   );
 }
 
+function CashBalanceBadge({ cashBalance }) {
+  const { t } = useTranslation('homes');
+  const amount = useMoneyFormat()(getMagnitude(cashBalance));
+  const appearance = isNegative(cashBalance)
+    ? { tone: 'danger', icon: 'alert-circle', label: t('costs.short', { amount }) }
+    : { tone: 'success', icon: 'checkmark-circle', label: t('costs.leftOver', { amount }) };
+  return <Badge {...appearance} style={styles.badge} />;
+}
+
 function PurchaseLines({ pricing, budget, rules }) {
   const { t } = useTranslation('homes');
-  const { cashBalance } = pricing;
-  const isShort = cashBalance !== null && isNegative(cashBalance);
   return (
     <Column gap="sm">
       <CostLine isTotal label={t('costs.cashNeeded')} amount={pricing.totalCash} />
@@ -56,24 +70,23 @@ function PurchaseLines({ pricing, budget, rules }) {
       />
       <CostLine label={rules.taxShortName} amount={pricing.tax} />
       <CostLine label={t('costs.fees')} amount={pricing.totalFees} />
-      {cashBalance !== null && (
-        <CostLine
-          label={t(isShort ? 'costs.shortBy' : 'costs.leftOver')}
-          amount={getMagnitude(cashBalance)}
-          color={isShort ? 'danger' : 'success'}
-        />
-      )}
+      {pricing.cashBalance !== null && <CashBalanceBadge cashBalance={pricing.cashBalance} />}
     </Column>
   );
 }
 
 function MonthlyLines({ home, pricing, budget, rules }) {
   const { t } = useTranslation('compare');
+  const formatSum = useSumFormat();
   const { charges, councilTax, total, stressedTotal } = calculateMonthlyCosts(home, pricing);
   const hasMortgage = !isCashPurchase(budget);
   const hasCharges = charges.unknownFields.length > 0 || isPositive(charges.amount);
   const paymentLabel = t(budget.isInterestOnly ? 'rows.interestOnlyPayment' : 'rows.payment', {
     rate: formatPercent(budget.ratePct, 4),
+  });
+  const stressLabel = t('homes:costs.stressed', {
+    points: MAX_RATE_RISE,
+    amount: formatSum(stressedTotal),
   });
   return (
     <Column gap="sm">
@@ -81,9 +94,7 @@ function MonthlyLines({ home, pricing, budget, rules }) {
       {hasMortgage && <CostLine label={paymentLabel} amount={pricing.monthlyPayment} />}
       {hasCharges && <CostLine label={t('rows.charges')} {...charges} />}
       <CostLine label={rules.localTaxName} {...councilTax} />
-      {hasMortgage && (
-        <CostLine label={t('rows.stressedTotal', { points: MAX_RATE_RISE })} {...stressedTotal} />
-      )}
+      {hasMortgage && <Badge icon="trending-up" label={stressLabel} style={styles.badge} />}
     </Column>
   );
 }
@@ -91,7 +102,7 @@ function MonthlyLines({ home, pricing, budget, rules }) {
 export function CostsCard({ home, pricing }) {
   const { t } = useTranslation('homes');
   const budget = useSelector(selectBudget);
-  const rules = useSelector(selectRulesByRegion)[home.region];
+  const rules = useSelector(selectRegionRules)[home.region];
   if (pricing.isOtherCurrency) {
     return (
       <Card>
@@ -110,6 +121,7 @@ export function CostsCard({ home, pricing }) {
 }
 
 const styles = StyleSheet.create({
+  badge: { alignSelf: 'flex-start' },
   label: { flex: 1 },
   value: { maxWidth: '60%' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Button, Row } from '../../components/ui';
+import { SPACING } from '../../constants/theme';
 import { useBudgetEditor } from '../../hooks/useBudgetEditor';
 import { useSavedHomeActions } from '../../hooks/useSavedHomeActions';
 import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '../../lib/compare';
@@ -68,5 +69,5 @@ export function DetailFooter({ home, listing, pricing }) {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  button: { flex: 1, paddingHorizontal: 8 },
+  button: { flex: 1, paddingHorizontal: SPACING.sm },
 });

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { Badge, Card, Column, Icon, Row, Text } from '../../components/ui';
 import { SPACING } from '../../constants/theme';
 import { formatFloorArea, isFieldApplicable } from '../../lib/homes';
-import { selectRulesByRegion } from '../../redux/budgetSelectors';
+import { selectRegionRules } from '../../redux/localValuesSlice';
 
 function listKeyFacts(home, rules, t) {
   const { bedrooms, floorAreaSqm, tenure, energyRating } = home;
@@ -31,7 +31,7 @@ function listTags(home, t) {
 /** Shows only the facts that are known, and nothing when there are none. */
 export function FactsCard({ home }) {
   const { t } = useTranslation('homes');
-  const keyFacts = listKeyFacts(home, useSelector(selectRulesByRegion)[home.region], t);
+  const keyFacts = listKeyFacts(home, useSelector(selectRegionRules)[home.region], t);
   const tags = listTags(home, t);
   if (keyFacts.length + tags.length === 0) return null;
   return (

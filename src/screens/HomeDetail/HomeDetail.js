@@ -39,6 +39,9 @@ export function HomeDetail({ home, listing }) {
       <Column style={styles.content}>
         <PriceHeading home={home} pricing={pricing} />
         <SyncNotices filter={({ key }) => key.startsWith(home.id)} />
+        {home.isFromFeed && listing.isListed === false && (
+          <Notice tone="warning" message={t('detail.withdrawn')} />
+        )}
         <FactsCard home={home} />
         <SectionHeader title={t('costs.title')} />
         <CostsCard home={home} pricing={pricing} />
@@ -50,7 +53,7 @@ export function HomeDetail({ home, listing }) {
         ) : (
           <Notice icon="heart-outline" message={t('detail.savePrompt')} />
         )}
-        <LinksCard home={home} />
+        <LinksCard home={home} agentName={listing.agentName} />
         <Disclaimer />
       </Column>
     </Screen>

@@ -50,18 +50,21 @@ function QueryStatus({ query, onBrowse }) {
   );
 }
 
-/** A home that the journey has ever saved opens from the phone; any other comes from the feed. */
+/**
+ * A home that the journey has ever saved opens from the phone, and any other from the feed. Only the
+ * feed knows a listing's agent and whether it is still for sale, so it is asked in both cases.
+ */
 export function HomeDetailScreen({ navigation, route }) {
   const { t } = useTranslation('homes');
   const { propertyId: id } = route.params;
   const savedHome = useSelector(selectSavedHome(id));
   const cachedProperty = useSelector(selectRecord('property', id));
-  const query = useGetPropertyQuery(id, { skip: Boolean(cachedProperty) });
+  const query = useGetPropertyQuery(id, { skip: cachedProperty?.source === 'manual' });
   const property = cachedProperty ?? query.currentData;
 
   if (property) {
     const home = savedHome ?? mergeHome({ id, property });
-    return <HomeDetail key={id} home={home} listing={{ ...property, id }} />;
+    return <HomeDetail key={id} home={home} listing={{ ...query.currentData, ...property, id }} />;
   }
   return (
     <Screen header={<Header title={t('detail.title')} />}>

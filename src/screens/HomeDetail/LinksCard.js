@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, ListCard, ListItem, useToast } from '../../components/ui';
 import { useServices } from '../../services/ServicesContext';
 
-export function LinksCard({ home }) {
+export function LinksCard({ home, agentName }) {
   const { t } = useTranslation('homes');
   const navigation = useNavigation();
   const { links } = useServices();
@@ -22,6 +22,7 @@ export function LinksCard({ home }) {
           role="link"
           icon="globe-outline"
           title={t('detail.openListing')}
+          subtitle={agentName}
           trailing={<Icon name="open-outline" size={18} color="outline" />}
           onPress={openListing}
         />

@@ -3,15 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useHomeForm } from '../../components/homeForm';
-import {
-  Button,
-  DiscardDialog,
-  FieldError,
-  Header,
-  Notice,
-  Screen,
-  useToast,
-} from '../../components/ui';
+import { Button, DiscardDialog, FieldError, Header, Notice, Screen } from '../../components/ui';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { mergeHome, PROPERTY_FIELDS } from '../../lib/homes';
 import { returnToHomes } from '../../navigation/returnToHomes';
@@ -25,7 +17,7 @@ const FORM_FIELDS = [...PROPERTY_FIELDS, 'expectedRent'];
 export function HomeFormScreen({ navigation, route }) {
   const { t } = useTranslation('homes');
   const dispatch = useDispatch();
-  const showToast = useToast();
+
   const { region, isInvestor } = useSelector(selectBudget);
   const savedHome = useSelector(selectSavedHome(route.params?.propertyId));
   // Captured once, so that the form outlives a partner removing the home meanwhile.
@@ -41,7 +33,7 @@ export function HomeFormScreen({ navigation, route }) {
       return;
     }
     dispatch(addManualHome({ region: home.region, ...changes }));
-    showToast({ message: t('form.added') });
+
     returnToHomes(navigation, { view: 'saved' });
   }
 
