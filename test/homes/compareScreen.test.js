@@ -17,7 +17,7 @@ const listCellLabels = (rowLabel) =>
 test('acceptance check 6: three saved homes compare by price, bedrooms, rating and status', async () => {
   const records = buildRecords({
     savedHomes: { [ALDER_ID]: { status: 'viewed' }, [LINDEN_ID]: { status: 'viewing_booked' } },
-    rating: { [`${ALDER_ID}:${USER_ID}`]: { value: 5 }, [`${LINDEN_ID}:${USER_ID}`]: { value: 4 } },
+    rating: buildRatings([ALDER_ID, USER_ID, 5], [LINDEN_ID, USER_ID, 4]),
   });
   await renderApp({ path: '/homes?view=saved', records });
 
