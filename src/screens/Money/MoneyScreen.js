@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -44,6 +44,11 @@ export function MoneyScreen({ navigation, route }) {
   const calculator = CALCULATORS[tool];
   const closeSheet = () => setOpenSheet(null);
 
+  // Other screens also choose a tool, by navigating here with new parameters.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [route.params]);
+
   function showSheet(sheet) {
     Keyboard.dismiss();
     setOpenSheet(sheet);
@@ -52,7 +57,6 @@ export function MoneyScreen({ navigation, route }) {
   function selectTool(nextTool) {
     Keyboard.dismiss();
     navigation.setParams({ tool: nextTool });
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   function handleScenarioOpened(scenario) {

@@ -1,27 +1,18 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, useToast } from '../../components/ui';
+import { Button } from '../../components/ui';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
-import { useServices } from '../../services/ServicesContext';
+import { usePdfSharing } from '../../hooks/usePdfSharing';
 import { renderCostsPdf } from './renderCostsPdf';
 
 export function SharePdfButton({ form: { budget, rules }, results: { costs, stress } }) {
   const { t } = useTranslation('money');
   const format = useMoneyFormat();
-  const { sharing } = useServices();
-  const showToast = useToast();
-  const [isSharing, setIsSharing] = useState(false);
+  const { sharePdf, isSharing } = usePdfSharing(t('pdf.failed'));
 
-  async function sharePdf() {
+  function shareCosts() {
     const html = renderCostsPdf({ budget, rules, costs, stress }, { t, format });
-    setIsSharing(true);
-    try {
-      await sharing.sharePdf({ html, name: `${t('pdf.fileName')}.pdf` });
-    } catch {
-      showToast({ message: t('pdf.failed') });
-    }
-    setIsSharing(false);
+    return sharePdf({ html, name: `${t('pdf.fileName')}.pdf` });
   }
 
   return (
@@ -31,7 +22,7 @@ export function SharePdfButton({ form: { budget, rules }, results: { costs, stre
       title={t('costs.share')}
       disabled={!costs}
       isLoading={isSharing}
-      onPress={sharePdf}
+      onPress={shareCosts}
     />
   );
 }
