@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { renderApp } from '../support/renderApp';
+import { flushUpdates, renderApp } from '../support/renderApp';
 import { buildPartner, PARTNER_ID } from '../support/users';
 import { buildStarterRecords } from './fixtures';
 import { pressButton, pressControl } from './interactions';
@@ -38,7 +38,7 @@ describe('Home', () => {
       property: {
         [HOME_ID]: {
           source: 'manual',
-          address: 'Linden Avenue',
+          address: '8 Linden Avenue',
           price: '335000',
           region: 'england',
         },
@@ -65,6 +65,7 @@ describe('Home', () => {
 
   test('celebrates a finished journey', async () => {
     await renderApp({ records: { task: buildStarterRecords(() => true, { done: true }) } });
+    await flushUpdates();
 
     expect(await screen.findByText('The keys are yours')).toBeOnTheScreen();
   });

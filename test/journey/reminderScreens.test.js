@@ -52,7 +52,7 @@ test('reminders switched off in Settings are not scheduled, and Home says so', a
 
   const { services } = await renderApp({
     records: RECORDS,
-    handlers: { 'GET SETTINGS_URL': () => settings },
+    handlers: { 'GET /me/notification-settings': () => settings },
   });
 
   expect(await screen.findByText('Reminders are switched off')).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getJourneyProfile, listTasks } from '../../src/lib/journey';
 import {
+  callApi,
   createAccount,
   createSession,
   expect,
@@ -74,6 +75,21 @@ test('long text and large figures', async ({ page }) => {
   await openApp(page, { session });
   await expect(page.getByText('Reminders')).toBeVisible();
   await captureScreen(page, 'home-long-text', FULL_HEIGHT);
+});
+
+test('reminders switched off', async ({ page }) => {
+  const session = await createAccount();
+  const remindAt = new Date(Date.now() + DAY_MS).toISOString();
+  await writeRecords(session, [
+    { entity: 'task', key: 'starter.check_credit', fields: { remindAt } },
+  ]);
+  await callApi('PATCH', '/me/notification-settings', {
+    token: session.token,
+    body: { reminder: false },
+  });
+  await openApp(page, { session, path: '/tasks/starter.check_credit' });
+  await expect(page.getByRole('dialog').getByText('Reminders are switched off')).toBeVisible();
+  await captureScreen(page, 'task-reminders-off');
 });
 
 test('finished journey', async ({ page }) => {

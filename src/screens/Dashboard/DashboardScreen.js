@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { PendingDeletionNotice } from '../../components/PendingDeletionNotice';
 import { SyncNotices } from '../../components/SyncNotices';
 import { IconButton, Screen, TabHeader } from '../../components/ui';
 import { selectJourneySummary } from '../../redux/journeySelectors';
@@ -32,6 +33,7 @@ export function DashboardScreen({ navigation }) {
         </TabHeader>
       }
     >
+      <PendingDeletionNotice />
       <SyncNotices />
       {isFinished ? <FinishedCard /> : <NextStepCard />}
       <BudgetTiles />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import {
@@ -15,9 +16,14 @@ import {
 import { findNextTask, findUnfinishedStage, STAGE_COUNT } from '../../lib/journey';
 import { selectCurrentStage, selectStages } from '../../redux/journeySelectors';
 
+// Below this window width, the longest stage name does not fit beside the ring at display size.
+const DISPLAY_SIZE_MIN_WIDTH = 360;
+
 function StageSummary({ stage, onPress }) {
   const { t } = useTranslation('dashboard');
   const { index, doneCount, taskCount, progress } = stage;
+  const nameVariant =
+    useWindowDimensions().width < DISPLAY_SIZE_MIN_WIDTH ? 'title2' : 'displayWords';
   return (
     <Touchable onPress={onPress}>
       <Row gap="sm">
@@ -25,7 +31,7 @@ function StageSummary({ stage, onPress }) {
           <Text variant="control" weight="regular" color="heroForegroundMuted">
             {t('journey:stagePosition', { index, total: STAGE_COUNT })}
           </Text>
-          <Text variant="displayWords" color="white" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant={nameVariant} color="white" numberOfLines={1} adjustsFontSizeToFit>
             {t(`common:stages.${index}`)}
           </Text>
           <Text variant="small" color="heroForegroundMuted">

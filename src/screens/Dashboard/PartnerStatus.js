@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Avatar, ListCard, ListItem } from '../../components/ui';
+import { listShortNames } from '../../lib/homes';
 import { selectIsOffline, selectSyncError } from '../../redux/connectionSlice';
 import { selectLatestPartnerRating } from '../../redux/partnerActivity';
 import { useOpenTool } from '../Journey/tools';
@@ -17,7 +18,8 @@ export function PartnerStatus({ partner: { displayName: name } }) {
   function getSubtitle() {
     if (!isSynced) return t('partner.pending');
     if (!rating) return t('partner.shared');
-    return t('partner.rating', { name, address: rating.home.address, count: rating.value });
+    const [address] = listShortNames([rating.home]);
+    return t('partner.rating', { name, address, count: rating.value });
   }
 
   return (

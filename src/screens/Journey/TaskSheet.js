@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useDispatch } from 'react-redux';
 
 import {
@@ -97,6 +98,8 @@ export function TaskSheet({ task, stageIndex, onClose }) {
   const dispatch = useDispatch();
   const { toggleTask, deleteTask } = useTaskActions();
   const openTool = useOpenTool();
+  // Delete gives its space to the form while the keyboard is open.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const canSave = !task || form.hasChanges;
 
   /** Saves the draft, closes the sheet and calls `onSaved`. An invalid draft only shows errors. */
@@ -122,7 +125,7 @@ export function TaskSheet({ task, stageIndex, onClose }) {
       footer={
         <>
           <Button title={t('task.save')} disabled={!canSave} onPress={() => saveTask()} />
-          {task && (
+          {task && !isKeyboardVisible && (
             <Button
               isCompact
               variant="dangerText"
