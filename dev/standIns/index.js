@@ -1,6 +1,7 @@
 import { backgroundTasks } from './backgroundTasks';
 import { dateTimePicker } from './dateTimePicker';
 import { files } from './files';
+import { fileViewer } from './fileViewer';
 import { notifications } from './notifications';
 import { sharing } from './sharing';
 import { socialAuth } from './socialAuth';
@@ -14,6 +15,7 @@ export function createBrowserStandIns(deviceServices) {
     backgroundTasks,
     dateTimePicker,
     files,
+    fileViewer,
     haptics: { playSelection() {}, playSuccess() {} },
     links: { ...deviceServices.links, openSettings() {} },
     notifications,

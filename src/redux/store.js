@@ -4,6 +4,7 @@ import { baseApi } from '../api/baseApi';
 import { createApiClient } from '../api/client';
 import { createSocketClient } from '../api/socket';
 import { connectionSlice } from './connectionSlice';
+import { conversationsSlice } from './conversationsSlice';
 import { deviceSlice } from './deviceSlice';
 import { localValuesSlice } from './localValuesSlice';
 import { mutationQueued, mutationRetried, outboxSlice } from './outboxSlice';
@@ -15,7 +16,12 @@ import { createSyncEngine } from './syncEngine';
 
 const STORED_SLICES = [sessionSlice, deviceSlice, serverStateSlice, outboxSlice, localValuesSlice];
 
-export const rootReducer = combineSlices(...STORED_SLICES, connectionSlice, baseApi);
+export const rootReducer = combineSlices(
+  ...STORED_SLICES,
+  connectionSlice,
+  conversationsSlice,
+  baseApi,
+);
 
 const hasStoredStateChanged = (_action, state, previousState) =>
   STORED_SLICES.some(({ name }) => state[name] !== previousState[name]);

@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { backgroundTasks } from './backgroundTasks';
 import { dateTimePicker } from './dateTimePicker';
 import { files } from './files';
+import { fileViewer } from './fileViewer';
 import { location } from './location';
 import { network } from './network';
 import { notifications } from './notifications';
@@ -26,6 +27,7 @@ export function createDeviceServices({ apiUrl }) {
     clipboard,
     dateTimePicker,
     files,
+    fileViewer,
     haptics,
     links,
     location,

@@ -112,6 +112,7 @@ export function createFakeServices({
     clipboard: { copyText: createAsyncMock() },
     dateTimePicker: createFakeDateTimePicker(),
     files: createFakeFiles(),
+    fileViewer: { InlineView: null, openInOtherApp: createAsyncMock() },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     links: {
       getInitialUrl: async () => (initialPath ? `gable:/${initialPath}` : null),
