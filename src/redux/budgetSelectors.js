@@ -77,5 +77,3 @@ export const selectHomePricer = createSelector(
   (storedFields, buyer, budgetRules, rulesByRegion) =>
     budgetRules && createHomePricer({ storedFields, buyer, budgetRules, rulesByRegion }),
 );
-
-export { selectRegionRules as selectRulesByRegion };
