@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -14,6 +14,8 @@ import { createThemedStyles } from './ThemeContext';
 
 // Leaves room above the keyboard for the focused field's error message.
 const KEYBOARD_CLEARANCE = 56;
+
+const ListBottomInsetContext = createContext(0);
 
 /** The tab bar already covers the bottom safe area, so a tab's own inset is 0. */
 function useBottomMetrics() {
@@ -76,7 +78,6 @@ export function Screen({ header, footer, isEdgeToEdge, contentStyle, children, .
 export function ListScreen({ header, footer, children }) {
   const styles = useStyles();
   const { bottomInset } = useBottomMetrics();
-  const insetStyle = { paddingBottom: footer ? 0 : bottomInset };
   return (
     <ScreenFrame header={header}>
       <KeyboardAvoidingView
@@ -84,16 +85,18 @@ export function ListScreen({ header, footer, children }) {
         keyboardVerticalOffset={-bottomInset}
         style={styles.fill}
       >
-        <View style={[styles.fill, insetStyle]}>{children}</View>
+        <ListBottomInsetContext value={footer ? 0 : bottomInset}>
+          <View style={styles.fill}>{children}</View>
+        </ListBottomInsetContext>
         {footer && <Footer>{footer}</Footer>}
       </KeyboardAvoidingView>
     </ScreenFrame>
   );
 }
 
-/** Returns the `contentContainerStyle` that gives a list the margins of a `Screen`. */
+/** Returns the `contentContainerStyle` of a list in a `ListScreen`: margins and the safe area. */
 export function useListContentStyle() {
-  return useStyles().content;
+  return [useStyles().content, { paddingBottom: useContext(ListBottomInsetContext) + SPACING.xl }];
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

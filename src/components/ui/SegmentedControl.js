@@ -24,7 +24,7 @@ export function SegmentedControl({ options, value, onChange, style }) {
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <Text
                 variant="control"
-                weight={isSelected ? 'semibold' : 'medium'}
+                weight="semibold"
                 color={isSelected ? 'accent' : 'foregroundMuted'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
@@ -47,9 +47,11 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
     backgroundColor: colors.surface,
     ...elevation.card,
   },
-  segment: { flex: 1, minHeight: 48, paddingVertical: SPACING.xs },
+  // Segments share the spare width, so a long label gets more room than a short one.
+  segment: { flexGrow: 1, flexShrink: 1, minHeight: 48, paddingVertical: SPACING.xs },
   pill: {
     flexGrow: 1,
+    paddingHorizontal: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,
