@@ -1,6 +1,7 @@
 from io import BytesIO
 from uuid import UUID, uuid4
 
+from benchmarks.device import build_mutation
 from gable.clock import get_current_time
 from gable.properties.models import Property
 from gable.sync.service import write_record
@@ -19,16 +20,6 @@ def build_profile(**overrides):
         "first_purchase": True,
     }
     return ProfileInput(**defaults | overrides)
-
-
-def build_mutation(entity, key, fields, *, edited_at=None):
-    return {
-        "id": str(uuid4()),
-        "entity": entity,
-        "key": str(key),
-        "fields": fields,
-        "editedAt": (edited_at or get_current_time()).isoformat(),
-    }
 
 
 async def save_manual_home(client, **saved_home_fields):
