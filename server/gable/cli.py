@@ -16,6 +16,7 @@ from gable.migrations import SERVER_DIRECTORY, migrate_database
 from gable.production import create_production_context
 from gable.professionals.commands import commands as professional_commands
 from gable.properties.commands import commands as property_commands
+from gable.sync.cursors import invalidate_cursors
 
 OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
 
@@ -55,6 +56,12 @@ def serve_api() -> None:
 def apply_migrations() -> None:
     """Bring the database at DATABASE_URL up to the latest schema."""
     run_command(lambda context: migrate_database(context.engine))
+
+
+@cli.command("reset-cursors")
+def reset_cursors() -> None:
+    """Make every phone fetch a full snapshot. Run this after restoring a backup."""
+    run_command(invalidate_cursors)
 
 
 @cli.command("export-openapi")

@@ -26,6 +26,8 @@ class Journey(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     revision: Mapped[int] = mapped_column(BigInteger)
+    # An older cursor gets a snapshot.
+    min_cursor_revision: Mapped[int] = mapped_column(BigInteger, default=0, server_default="0")
 
 
 class JourneyState(JourneyOwnedColumns, Base):

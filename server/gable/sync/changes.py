@@ -1,6 +1,5 @@
-"""The cursor, and the records that changed after it."""
+"""The records that changed after a revision."""
 
-import re
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -12,19 +11,6 @@ from gable.sync.edits import convert_from_epoch_ms
 from gable.sync.entities import ENTITIES_BY_NAME, PROPERTY, Entity, Row
 from gable.sync.rows import load_rows, replace_rows, select_rows
 from gable.sync.schemas import CHANGE_SCHEMAS, Change
-
-
-def format_cursor(journey: Journey) -> str:
-    return f"{journey.id}:{journey.revision}"
-
-
-def parse_cursor(cursor: str | None, journey: Journey) -> int | None:
-    """Return the cursor's revision, or None when the phone needs a snapshot.
-
-    A revision ahead of the journey's means that the database was restored from a backup.
-    """
-    match = re.fullmatch(f"{journey.id}:([0-9]+)", cursor or "")
-    return int(match[1]) if match and int(match[1]) <= journey.revision else None
 
 
 async def refresh_updated_properties(session: AsyncSession, journey: Journey) -> None:

@@ -11,7 +11,8 @@ from gable.errors import ApiError
 from gable.journeys.locking import LockedJourney, lock_journey
 from gable.journeys.schemas import JourneySummary
 from gable.sync.batch import EditBatch
-from gable.sync.changes import format_cursor, list_changes, parse_cursor, refresh_updated_properties
+from gable.sync.changes import list_changes, refresh_updated_properties
+from gable.sync.cursors import format_cursor, parse_cursor
 from gable.sync.edits import Edit, convert_to_epoch_ms, create_edit
 from gable.sync.models import AppliedMutation
 from gable.sync.schemas import Mutation, Rejection, SyncRequest, SyncResponse

@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import update
 
 from gable.properties.models import Property
+from gable.sync.cursors import invalidate_cursors
 from tests.factories import (
     PROPERTY_FIELDS,
     build_mutation,
@@ -39,6 +40,16 @@ async def test_unusable_cursor_gets_a_snapshot(buyer, template):
 
     assert result["isSnapshot"] is True
     assert len(result["changes"]) == 8
+
+
+async def test_cursor_from_before_a_restore_gets_one_snapshot(buyer, context):
+    cursor = (await buyer.sync())["cursor"]
+    await invalidate_cursors(context)
+
+    result = await buyer.sync(cursor=cursor)
+
+    assert (result["isSnapshot"], len(result["changes"])) == (True, 8)
+    assert (await buyer.sync(cursor=result["cursor"]))["isSnapshot"] is False
 
 
 @pytest.mark.parametrize(
