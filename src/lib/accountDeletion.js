@@ -5,4 +5,4 @@ import { format } from 'date-fns/format';
 const GRACE_PERIOD_HOURS = 28 * 24;
 
 export const formatPurgeDate = (requestedAt) =>
-  format(addHours(requestedAt, GRACE_PERIOD_HOURS), 'd MMMM yyyy');
+  format(addHours(requestedAt, GRACE_PERIOD_HOURS), 'd\u00a0MMMM yyyy');

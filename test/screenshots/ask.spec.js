@@ -45,7 +45,7 @@ test('ask waiting, failure and offline', async ({ page }) => {
   await captureScreen(page, 'ask-failed');
   await setIsOnline(page, false);
   await page.reload();
-  await expect(page.getByText('Offline')).toBeVisible();
+  await expect(page.getByText('Ask needs a connection')).toBeVisible();
   await captureScreen(page, 'ask-offline');
 });
 

@@ -3,7 +3,7 @@
 from string import Template
 
 from gable.ask.engine import DISCLAIMER, Answer, ProfessionalKind, Question
-from gable.ask.intents import asks_for_personal_advice, find_named_professional, find_named_region
+from gable.ask.intents import find_named_region, suggest_professional
 from gable.ask.placeholders import build_placeholders
 from gable.ask.retrieval import Match, TopicRetriever
 from gable.ask.text_analysis import split_words
@@ -40,10 +40,7 @@ class GuideAnswerEngine:
             return self._build_answer(Match(topic, []), region, None)
 
         match = self._retriever.find_match(words, stage_index=question.stage_index, region=region)
-        professional_kind = None
-        if asks_for_personal_advice(text):
-            topic_kind = match.topic.professional if match else None
-            professional_kind = find_named_professional(text) or topic_kind
+        professional_kind = suggest_professional(text, match.topic if match else None)
         if match:
             return self._build_answer(match, region, professional_kind)
         return Answer(

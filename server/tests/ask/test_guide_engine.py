@@ -110,6 +110,8 @@ async def test_long_background_does_not_hide_the_question(get_answer):
         ("should i fix for 2 or 5 years, we might have a baby next yr", "broker"),
         ("seller wont move out and we completed today can i sue", "lawyer"),
         ("survey found damp in 2 rooms, should we walk away", "surveyor"),
+        ("theres a wasp colony in this house, should we be worried", "surveyor"),
+        ("should i get a goldfish", None),
         ("what should i look for when viewing", None),
         ("what does LTV mean", None),
     ],

@@ -1,11 +1,18 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useGetAskOverviewQuery } from '../../api/ask';
 import { OfflineNotice } from '../../components/OfflineNotice';
-import { Badge, EmptyState, Header, ListSkeleton, Notice, Screen } from '../../components/ui';
+import {
+  Badge,
+  EmptyState,
+  Header,
+  ListSkeleton,
+  Notice,
+  Screen,
+  createThemedStyles,
+} from '../../components/ui';
 import { selectIsOffline } from '../../redux/connectionSlice';
 import { selectCurrentStage } from '../../redux/journeySelectors';
 import { Exchange } from './Exchange';
@@ -53,12 +60,11 @@ export function AskScreen() {
         tone="accent"
         icon="flag-outline"
         label={t('yourStage', { stage: t(`common:stages.${stageIndex}`) })}
-        style={styles.stage}
+        style={useStyles().stage}
       />
       <OfflineNotice message={t('offline')} />
-      {exchange ? (
-        <Exchange exchange={exchange} canRetry={canAsk} onRetry={submitQuestion} />
-      ) : (
+      {exchange && <Exchange exchange={exchange} canRetry={canAsk} onRetry={submitQuestion} />}
+      {!exchange && !isLimitReached && (
         <EmptyState
           isCompact
           illustration="chats"
@@ -66,16 +72,17 @@ export function AskScreen() {
           message={t('intro.message')}
         />
       )}
-      {isLimitReached && !exchange?.errorMessage && (
-        <Notice icon="moon-outline" title={t('limit.title')} message={t('limit.message')} />
-      )}
       {isLoading && <ListSkeleton rowCount={3} />}
-      <SuggestedQuestions
-        title={t(suggestions.titleKey)}
-        questions={suggestions.questions}
-        disabled={!canAsk}
-        onSelect={submitQuestion}
-      />
+      {isLimitReached ? (
+        <Notice icon="moon-outline" title={t('limit.title')} message={t('limit.message')} />
+      ) : (
+        <SuggestedQuestions
+          title={t(suggestions.titleKey)}
+          questions={suggestions.questions}
+          disabled={!canAsk}
+          onSelect={submitQuestion}
+        />
+      )}
       <QuestionHistory
         shownId={exchange?.askLog?.id}
         disabled={isSubmitting}
@@ -85,6 +92,6 @@ export function AskScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  stage: { alignSelf: 'center' },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  stage: { alignSelf: 'center', backgroundColor: colors.surface },
+}));

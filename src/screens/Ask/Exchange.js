@@ -5,6 +5,7 @@ import { Button, Notice, Row } from '../../components/ui';
 import { AnswerCard, AnswerSkeleton } from './AnswerCard';
 import { QuestionBubble } from './QuestionBubble';
 
+/** Shown without a `kind` too, because the server does not recognise every personal question. */
 function FindProfessionalButton({ kind }) {
   const { t } = useTranslation('ask');
   const navigation = useNavigation();
@@ -14,7 +15,7 @@ function FindProfessionalButton({ kind }) {
         isCompact
         variant="tinted"
         icon="briefcase-outline"
-        title={t(`findProfessional.${kind}`)}
+        title={t(`findProfessional.${kind ?? 'any'}`)}
         onPress={() => navigation.navigate('Professionals', { kind })}
       />
     </Row>
@@ -41,12 +42,11 @@ function FailureNotice({ message, canRetry, onRetry }) {
 }
 
 export function Exchange({ exchange: { question, askLog, errorMessage }, canRetry, onRetry }) {
-  const professionalKind = askLog?.suggestedProfessionalKind;
   return (
     <>
       <QuestionBubble question={question} />
       {askLog && <AnswerCard askLog={askLog} />}
-      {professionalKind && <FindProfessionalButton kind={professionalKind} />}
+      {askLog && <FindProfessionalButton kind={askLog.suggestedProfessionalKind ?? undefined} />}
       {errorMessage && (
         <FailureNotice
           message={errorMessage}

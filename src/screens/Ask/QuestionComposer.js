@@ -19,6 +19,7 @@ export function QuestionComposer({ conversation, overview, canAsk }) {
       <Row gap="sm" style={styles.row}>
         <TextField
           multiline
+          rows={conversation.draft ? undefined : 1}
           isLabelHidden
           label={t('questionLabel')}
           placeholder={t('placeholder')}
