@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from './ui';
 
@@ -64,14 +64,13 @@ function Landscape({ colors }) {
   return (
     <G>
       <Rect width={150} height={100} fill={colors.accentBorder} opacity={0.4} />
-      <Circle cx={114} cy={47} r={7} fill={colors.heroTax} />
+      <Circle cx={117} cy={41} r={6} fill={colors.heroTax} />
       <Path
         d="M24 46a4 4 0 0 1 1-8 6 6 0 0 1 11-1 4.5 4.5 0 0 1 2 9Z"
         fill={colors.white}
         opacity={0.7}
       />
-      <Ellipse cx={20} cy={92} rx={70} ry={26} fill={colors.chartFees} opacity={0.18} />
-      <Ellipse cx={135} cy={94} rx={60} ry={24} fill={colors.chartFees} opacity={0.18} />
+      <Path d="M0 68q35-6 75 8 40-10 75-5v29H0Z" fill={colors.chartFees} opacity={0.18} />
       <Rect y={82} width={150} height={18} fill={colors.chartFees} opacity={0.3} />
       <Path d="M70 82h10l6 18H64Z" fill={colors.white} opacity={0.6} />
       <Tree x={29} radius={10} colors={colors} />

@@ -35,11 +35,11 @@ function Ratings({ home }) {
   const styles = useStyles();
   const raters = useSelector(selectRaters);
   return (
-    <Row style={styles.ratings}>
+    <Row wrap gap="xs" style={styles.ratings}>
       {raters.map(({ id, displayName }) => {
         const name = raters.length > 1 ? displayName : t('rating.label');
         return (
-          <Row key={id} fill gap="sm">
+          <Row key={id} gap="sm" style={styles.rater}>
             <Text
               aria-hidden
               variant="small"
@@ -129,6 +129,7 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
   besideCheckbox: { marginRight: 32 },
   status: { alignSelf: 'flex-start', marginTop: 6 },
   ratings: { paddingHorizontal: SPACING.xs },
+  rater: { minWidth: '49%', maxWidth: '100%' },
   name: { flexShrink: 1 },
   checkbox: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 }));

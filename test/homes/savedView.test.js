@@ -41,6 +41,18 @@ test('lists rejected homes last', async () => {
   expect(listAddresses().at(-1)).toBe('14 Alder Road');
 });
 
+test('removing a home added by hand returns to the list, where it can be undone', async () => {
+  const properties = { [ALDER_ID]: { ...ALDER, source: 'manual' } };
+  await renderSavedView({ records: buildRecords({ properties }) });
+  fireEvent.press(screen.getByText('14 Alder Road'));
+  fireEvent.press(screen.getByText('Remove from saved homes'));
+  expect(screen.getByText('No saved homes yet')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByText('Undo'));
+
+  expect(listAddresses()).toEqual(['14 Alder Road']);
+});
+
 test('needs two homes to compare', async () => {
   await renderSavedView({ records: buildRecords() });
 

@@ -61,7 +61,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { minHeight: 32, paddingVertical: 6, borderRadius: RADII.cell },
   best: { backgroundColor: colors.successTint },
   // In a narrow column the tick wraps below the value, which never has to break to make room.
-  valueLine: { minHeight: 20, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  valueLine: {
+    minHeight: 20,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+  },
   value: { maxWidth: '100%' },
   star: { marginRight: SPACING.xs },
   addIcon: { marginLeft: 6 },

@@ -22,7 +22,7 @@ function ColumnHeader({ column: { title, subtitle, picture, onPress }, layout })
         >
           {title}
         </Text>
-        {Boolean(subtitle) && (
+        {Boolean(subtitle) && !layout.isStacked && (
           <Text variant="caption" color="foregroundMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {addBreakOpportunities(subtitle)}
           </Text>

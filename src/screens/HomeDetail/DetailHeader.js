@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
@@ -9,15 +9,12 @@ import { BackButton, createThemedStyles, Text, useTheme } from '../../components
 import { SPACING } from '../../constants/theme';
 
 /** Floats over the gallery, and becomes a solid bar once the gallery has scrolled away. */
-export function DetailHeader({ home, listing, isFilled }) {
+export function DetailHeader({ home, listing, isFilled, onRemoved }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const navigation = useNavigation();
+
   const isFocused = useIsFocused();
   const insetStyle = { paddingTop: useSafeAreaInsets().top + SPACING.sm };
-
-  // A home added by hand has no listing left to show once it is removed.
-  const handleRemoved = home.isFromFeed ? undefined : () => navigation.goBack();
 
   return (
     <View style={[styles.header, insetStyle, isFilled && styles.filled]}>
@@ -34,7 +31,7 @@ export function DetailHeader({ home, listing, isFilled }) {
           {home.address}
         </Text>
       )}
-      <SaveHomeButton listing={listing} onRemoved={handleRemoved} />
+      <SaveHomeButton listing={listing} onRemoved={onRemoved} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -24,10 +25,24 @@ export function HomeDetail({ home, listing }) {
   const { t } = useTranslation('homes');
   const pricing = useSelector(selectHomePricer)(home);
   const [isScrolled, setIsScrolled] = useState(false);
+  const navigation = useNavigation();
+
+  function handleRemoved() {
+    // A home added by hand has no listing left to show.
+    if (!home.isFromFeed) navigation.goBack();
+  }
+
   return (
     <Screen
       isEdgeToEdge
-      header={<DetailHeader home={home} listing={listing} isFilled={isScrolled} />}
+      header={
+        <DetailHeader
+          home={home}
+          listing={listing}
+          isFilled={isScrolled}
+          onRemoved={handleRemoved}
+        />
+      }
       footer={<DetailFooter home={home} listing={listing} pricing={pricing} />}
       contentStyle={styles.screen}
       scrollEventThrottle={SCROLL_THROTTLE_MS}
@@ -53,7 +68,7 @@ export function HomeDetail({ home, listing }) {
         ) : (
           <Notice icon="heart-outline" message={t('detail.savePrompt')} />
         )}
-        <LinksCard home={home} agentName={listing.agentName} />
+        <LinksCard home={home} agentName={listing.agentName} onRemoved={handleRemoved} />
         <Disclaimer />
       </Column>
     </Screen>

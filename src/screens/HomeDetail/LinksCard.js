@@ -2,17 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, ListCard, ListItem, useToast } from '../../components/ui';
+import { useSavedHomeActions } from '../../hooks/useSavedHomeActions';
 import { useServices } from '../../services/ServicesContext';
 
-export function LinksCard({ home, agentName }) {
+export function LinksCard({ home, agentName, onRemoved }) {
   const { t } = useTranslation('homes');
   const navigation = useNavigation();
   const { links } = useServices();
   const showToast = useToast();
+  const { removeWithUndo } = useSavedHomeActions();
   if (!home.listingUrl && !home.isSaved) return null;
 
   function openListing() {
     links.openWebPage(home.listingUrl).catch(() => showToast({ message: t('detail.linkFailed') }));
+  }
+
+  function removeHome() {
+    removeWithUndo(home.id);
+    onRemoved();
   }
 
   return (
@@ -32,6 +39,16 @@ export function LinksCard({ home, agentName }) {
           icon="create-outline"
           title={t('detail.edit')}
           onPress={() => navigation.navigate('HomeForm', { propertyId: home.id })}
+        />
+      )}
+      {home.isSaved && (
+        <ListItem
+          icon="heart-dislike-outline"
+          tone="danger"
+          title={t('detail.remove')}
+          titleColor="danger"
+          trailing={null}
+          onPress={removeHome}
         />
       )}
     </ListCard>
