@@ -31,16 +31,18 @@ async def insert_matches(
         min_beds=Alert.min_beds,
         property_type=Alert.type,
     )
-    oldest_revision = min(alert.last_feed_revision for alert in alerts)
     matches = (
         select(Alert.user_id, Property.id, timestamp.label("matched"), timestamp.label("notify"))
-        # The aliases and `oldest_revision` change no result; they give the join its indexes.
+        # The aliases change no result: they lead from an alert to its towns' index entries. The
+        # plan is fixed because table statistics are stale just after an import.
+        .prefix_with("STRAIGHT_JOIN")
+        .with_hint(Property, "FORCE INDEX (ix_feed_town_revision)")
         .join(AreaAlias, AreaAlias.alias_key == Alert.area_key)
         .join(Property, and_(Property.town_key == AreaAlias.town_key, *conditions))
         .where(
             Alert.id.in_([alert.id for alert in alerts]),
             Property.feed_revision > Alert.last_feed_revision,
-            Property.feed_revision.between(oldest_revision + 1, revision),
+            Property.feed_revision <= revision,
         )
         # Concurrent runs then take their row locks in the same order.
         .order_by(Alert.user_id, Property.id)

@@ -31,13 +31,14 @@ PRICE_ORDER = ("price", "id", *FILTER_COLUMNS)
 
 class Property(OptionalFactColumns, Base):
     __tablename__ = "properties"
-    # Each feed index covers every column that a search filters or sorts by, so a search reads
-    # table rows only for the page that it returns.
+    # A date or price index covers every column that a search filters or sorts by, so a search
+    # reads table rows only for the page that it returns.
     __table_args__ = (
         Index("ix_feed_date", "is_listed", "currency", *DATE_ORDER),
         Index("ix_feed_price", "is_listed", "currency", *PRICE_ORDER),
         Index("ix_feed_town_date", "is_listed", "currency", "town_key", *DATE_ORDER),
         Index("ix_feed_town_price", "is_listed", "currency", "town_key", *PRICE_ORDER),
+        Index("ix_feed_town_revision", "town_key", "feed_revision"),
         TABLE_OPTIONS,
     )
 
@@ -70,7 +71,7 @@ class Property(OptionalFactColumns, Base):
     feature_mask: Mapped[int | None]
     content_hash: Mapped[str | None] = mapped_column(String(32))
     # The revision of the import that put this property on the market.
-    feed_revision: Mapped[int | None] = mapped_column(index=True)
+    feed_revision: Mapped[int | None]
 
 
 class FeedState(Base):
@@ -92,7 +93,7 @@ class AreaAlias(Base):
     )
     currency: Mapped[Currency] = mapped_column(String(3), primary_key=True)
     town_key: Mapped[str] = mapped_column(
-        create_exact_string(MAX_AREA_LENGTH), primary_key=True, index=True
+        create_exact_string(MAX_AREA_LENGTH), primary_key=True
     )
     label: Mapped[str] = mapped_column(String(MAX_AREA_LABEL_LENGTH))
     # False for an area's bare name, which is suggested only together with its town.

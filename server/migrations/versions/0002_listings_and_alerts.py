@@ -22,7 +22,6 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )
-    op.create_index(op.f("ix_area_aliases_town_key"), "area_aliases", ["town_key"], unique=False)
     op.create_table(
         "feed_state",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
@@ -151,5 +150,5 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_properties_feed_revision"), "properties", ["feed_revision"], unique=False
+        "ix_feed_town_revision", "properties", ["town_key", "feed_revision"], unique=False
     )
