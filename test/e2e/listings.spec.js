@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { callApi, createAccount, expect, openApp, setIsOnline, test } from './support';
+import { fillNumberField } from './support/numberFields';
 
 const BROWSE_PATH = '/homes?view=browse';
 
@@ -26,8 +27,7 @@ test('acceptance 9: a new matching listing sends one notification that opens it'
   await page.getByRole('button', { name: 'New alert' }).click();
   await page.getByRole('button', { name: 'Area, Choose' }).click();
   await submitArea(page, area);
-  await page.getByLabel('Maximum price').click();
-  await page.getByLabel('Maximum price').fill('300,000');
+  await fillNumberField(page, 'Maximum price', '300,000');
   await page.getByRole('button', { name: 'Save alert' }).click();
   await expect(page.getByText('1 of 10 active')).toBeVisible();
 

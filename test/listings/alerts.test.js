@@ -77,13 +77,20 @@ test('a new alert needs an area', async () => {
   expect(screen.getByText('Choose an area for this alert.')).toBeOnTheScreen();
 });
 
-test('says when notifications are off for a new alert', async () => {
+test('asks for the notification permission after the first alert', async () => {
   const { services } = await renderAlerts();
-  services.notifications.promptAnswer = 'denied';
+  services.notifications.permission = 'undetermined';
 
   await submitAlertForStockport();
 
-  expect(await screen.findByText(/Notifications are off/)).toBeOnTheScreen();
+  await waitFor(() => expect(services.notifications.requestPermission).toHaveBeenCalled());
+});
+
+test('says when notifications are off', async () => {
+  const configureServices = ({ notifications }) => (notifications.permission = 'denied');
+  await renderAlerts({ alerts: [ALERT], configureServices });
+
+  expect(await screen.findByText('New matches will still be listed here.')).toBeOnTheScreen();
 });
 
 test('a refused alert stays in the editor with the reason', async () => {

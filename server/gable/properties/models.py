@@ -92,9 +92,7 @@ class AreaAlias(Base):
         create_exact_string(MAX_AREA_LABEL_LENGTH), primary_key=True
     )
     currency: Mapped[Currency] = mapped_column(String(3), primary_key=True)
-    town_key: Mapped[str] = mapped_column(
-        create_exact_string(MAX_AREA_LENGTH), primary_key=True
-    )
+    town_key: Mapped[str] = mapped_column(create_exact_string(MAX_AREA_LENGTH), primary_key=True)
     label: Mapped[str] = mapped_column(String(MAX_AREA_LABEL_LENGTH))
     # False for an area's bare name, which is suggested only together with its town.
     is_suggested: Mapped[bool]

@@ -5,9 +5,9 @@ import { shallowEqual, useSelector } from 'react-redux';
 
 import { useSaveAlertMutation } from '../../api/alerts';
 import { getErrorMessage } from '../../api/errors';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { changeArea, isPriceRangeValid, suggestMaxPrice } from '../../lib/search';
 import { selectBudgetPrice } from '../../redux/searchSelectors';
-import { useServices } from '../../services/ServicesContext';
 import { useInvalidEntries } from '../numberFields';
 import {
   BottomSheet,
@@ -30,7 +30,7 @@ import { PriceRangeFields } from './PriceRangeFields';
 export function AlertSheet({ alert, onClose, children }) {
   const { t } = useTranslation('alerts');
   const showToast = useToast();
-  const { notifications } = useServices();
+  const { requestPermission } = useNotificationPermission();
   const budgetPrice = useSelector(selectBudgetPrice(alert.currency));
   const [initialDraft] = useState(alert.id ? alert : suggestMaxPrice(alert, budgetPrice));
   const [draft, setDraft] = useState(initialDraft);
@@ -43,8 +43,8 @@ export function AlertSheet({ alert, onClose, children }) {
     if (!draft.area || (await saveAlert(draft)).error) return;
     onClose();
     if (alert.id) return;
-    const permission = await notifications.requestPermission();
-    showToast({ message: t(`created.${permission}`) });
+    showToast({ message: t('created') });
+    requestPermission();
   }
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useListAlertsQuery } from '../../api/alerts';
+import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { AlertSheet } from '../../components/search/AlertSheet';
 import {
@@ -42,6 +43,7 @@ export function AlertsScreen() {
       }
     >
       <OfflineNotice message={t('offline')} />
+      {data?.items.length > 0 && <NotificationPermissionNotice message={t('notificationsOff')} />}
       {data && <MatchesSection />}
       {data && <AlertsSection list={data} onEdit={setEditedAlert} />}
       {!data && (isFetching || !error) && <ListSkeleton rowCount={3} />}

@@ -108,7 +108,7 @@ class ListingRow(PropertyFacts):
         return parsed if parsed.tzinfo else parsed.replace(tzinfo=UTC)
 
     def to_column_values(self) -> dict[str, Any]:
-        values = dict(self)
+        values = dict(vars(self))
         values["is_listed"] = not values.pop("is_withdrawn")
         return values | {
             "id": create_listing_id(self.external_id),
