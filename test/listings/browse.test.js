@@ -112,6 +112,19 @@ describe('filters', () => {
     expect(screen.getByLabelText('Show homes')).toBeDisabled();
   });
 
+  test('restore the earlier range when an invalid price is discarded', async () => {
+    await renderBrowse();
+    await pressLabel('Price: Any');
+    for (const text of ['300', '300.000']) {
+      fireEvent.changeText(screen.getByLabelText('Maximum price'), text);
+    }
+
+    await pressLabel('Close');
+    await pressText('Discard');
+
+    expect(screen.getByLabelText('Price: Any')).toBeOnTheScreen();
+  });
+
   test('are kept after a restart', async () => {
     const { restart } = await renderBrowse();
     await pressLabel('Bedrooms: Any');

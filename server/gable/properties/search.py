@@ -9,7 +9,7 @@ from gable.properties.areas import choose_currency, create_area_key, find_aliase
 from gable.properties.cursors import Cursor, SortKeys
 from gable.properties.filters import create_filter_conditions, validate_price_range
 from gable.properties.models import AreaAlias, Currency, Property
-from gable.properties.priorities import create_match_score
+from gable.properties.priorities import RANK_WEIGHTS, create_match_score
 from gable.properties.schemas import FeedQuery, Listing, ListingPage
 from gable.regions.types import Region
 
@@ -17,6 +17,10 @@ from gable.regions.types import Region
 MAX_TOTAL_COUNT = 1000
 
 LISTING_COLUMNS = [getattr(Property, name) for name in Listing.model_fields]
+DATE_KEYS: SortKeys = {"listed_at": Property.listed_at, "id": Property.id}
+PRICE_KEYS: SortKeys = {"price": Property.price, "id": Property.id}
+
+Rows = list[Row[*tuple[Any, ...]]]
 
 
 def select_matching_ids(
@@ -45,29 +49,47 @@ def force_index(statement: Select[Any], query: FeedQuery, *, is_by_price: bool) 
     return statement.with_hint(Property, f"FORCE INDEX ({name})")
 
 
-def get_sort_keys(query: FeedQuery) -> SortKeys:
-    if query.sort in ("price_asc", "price_desc"):
-        return {"price": Property.price, "id": Property.id}
-    date_keys: SortKeys = {"listed_at": Property.listed_at, "id": Property.id}
-    if query.sort == "best_match" and query.priority_ids:
-        return {"score": create_match_score(query.priority_ids), **date_keys}
-    return date_keys
-
-
-async def load_page_rows(
-    session: AsyncSession, matching_ids: Select[Any], query: FeedQuery
-) -> list[Row[*tuple[Any, ...]]]:
-    """Returns one row more than `query.limit` when a further page exists."""
-    sort_keys, is_ascending = get_sort_keys(query), query.sort == "price_asc"
+async def load_sorted_rows(
+    session: AsyncSession, matching_ids: Select[Any], query: FeedQuery, *, sort_keys: SortKeys
+) -> Rows:
+    is_ascending = query.sort == "price_asc"
     ordering = [column.asc() if is_ascending else column.desc() for column in sort_keys.values()]
     page_ids = force_index(matching_ids, query, is_by_price="price" in sort_keys)
     if query.cursor:
         cursor = Cursor.decode(query.cursor)
         page_ids = page_ids.where(cursor.create_condition(sort_keys, is_ascending=is_ascending))
     page = page_ids.order_by(*ordering).limit(query.limit + 1).subquery()
-    score = sort_keys.get("score", literal(0)).label("score")
+    score = create_match_score(query.priority_ids).label("score")
     statement = select(*LISTING_COLUMNS, score).join(page, page.c.id == Property.id)
     return list(await session.execute(statement.order_by(*ordering)))
+
+
+async def load_best_matches(
+    session: AsyncSession, matching_ids: Select[Any], query: FeedQuery
+) -> Rows:
+    score = create_match_score(query.priority_ids)
+    # Sorting by score reads every match. Without an area that is the whole feed, so first try to
+    # fill the page from the highest remaining score alone, in index order.
+    if not query.area:
+        max_score = sum(RANK_WEIGHTS[: len(query.priority_ids)])
+        top_score = Cursor.decode(query.cursor).score if query.cursor else max_score
+        top_ids = matching_ids.where(score == top_score)
+        rows = await load_sorted_rows(session, top_ids, query, sort_keys=DATE_KEYS)
+        if len(rows) > query.limit:
+            return rows
+    return await load_sorted_rows(
+        session, matching_ids, query, sort_keys={"score": score, **DATE_KEYS}
+    )
+
+
+async def load_page_rows(
+    session: AsyncSession, matching_ids: Select[Any], query: FeedQuery
+) -> Rows:
+    """Returns one row more than `query.limit` when a further page exists."""
+    if query.sort == "best_match" and query.priority_ids:
+        return await load_best_matches(session, matching_ids, query)
+    sort_keys = PRICE_KEYS if query.sort in ("price_asc", "price_desc") else DATE_KEYS
+    return await load_sorted_rows(session, matching_ids, query, sort_keys=sort_keys)
 
 
 async def count_listings(session: AsyncSession, matching_ids: Select[Any], query: FeedQuery) -> int:

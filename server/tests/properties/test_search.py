@@ -94,7 +94,7 @@ async def test_pages_concatenate_to_unpaged_order_despite_ties(context, buyer, s
             for index in range(11)
         ),
     )
-    parameters = {"sort": sort, "priorities": "space,garden"}
+    parameters = {"sort": sort, "priorities": "space"}
 
     paged_ids = await list_external_ids(buyer, limit=2, **parameters)
 

@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  pill: { flexGrow: 1 },
+  pill: { flexGrow: 1, paddingHorizontal: 10 },
 });

@@ -19,19 +19,22 @@ import { AlertPrompt, QuizPrompt } from './Prompts';
 import { ResultsBar } from './ResultsBar';
 import { useListingFeed } from './useListingFeed';
 
-// The alert prompt follows this listing, or the last one of a shorter list.
+// A prompt follows the listing at its index, or the last one of a shorter list.
+const QUIZ_PROMPT_INDEX = 1;
 const ALERT_PROMPT_INDEX = 2;
 
 export function ListingList({ query, onClearFilters, onCreateAlert }) {
   const { colors } = useTheme();
   const feed = useListingFeed(query);
-  const promptIndex = query.area ? Math.min(ALERT_PROMPT_INDEX, feed.listings.length - 1) : null;
+  const clampIndex = (index) => Math.min(index, feed.listings.length - 1);
 
   const renderListing = ({ item, index }) => (
     <Column>
       <ListingCard listing={item} priorityIds={query.priorityIds} />
-      {index === 0 && <QuizPrompt />}
-      {index === promptIndex && <AlertPrompt area={query.area} onPress={onCreateAlert} />}
+      {index === clampIndex(QUIZ_PROMPT_INDEX) && <QuizPrompt />}
+      {index === clampIndex(ALERT_PROMPT_INDEX) && query.area && (
+        <AlertPrompt area={query.area} onPress={onCreateAlert} />
+      )}
     </Column>
   );
 
@@ -42,6 +45,7 @@ export function ListingList({ query, onClearFilters, onCreateAlert }) {
       renderItem={renderListing}
       initialNumToRender={3}
       windowSize={7}
+      keyboardShouldPersistTaps="handled"
       onEndReached={feed.loadNextPage}
       onEndReachedThreshold={2}
       contentContainerStyle={useListContentStyle()}

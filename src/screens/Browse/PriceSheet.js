@@ -9,6 +9,7 @@ import { isPriceRangeValid } from '../../lib/search';
 /** Applies each valid range as it is typed, so the list is ready when the sheet closes. */
 export function PriceSheet({ criteria, onChange, onClose }) {
   const { t } = useTranslation('browse');
+  const [initialCriteria] = useState(criteria);
   const [draft, setDraft] = useState(criteria);
   const entries = useInvalidEntries();
   const isValid = !entries.hasInvalidEntry && isPriceRangeValid(draft);
@@ -17,6 +18,12 @@ export function PriceSheet({ criteria, onChange, onClose }) {
     const nextDraft = { ...draft, ...bounds };
     setDraft(nextDraft);
     if (isPriceRangeValid(nextDraft)) onChange(nextDraft);
+  }
+
+  // Text that is invalid as a whole, such as "300.000", has had valid prefixes applied.
+  function dismissSheet() {
+    if (!isValid) onChange(initialCriteria);
+    onClose();
   }
 
   function clearBounds() {
@@ -28,7 +35,7 @@ export function PriceSheet({ criteria, onChange, onClose }) {
     <BottomSheet
       title={t('price.title')}
       hasUnsavedChanges={!isValid}
-      onClose={onClose}
+      onClose={dismissSheet}
       footer={
         <>
           <Button isCompact variant="text" title={t('price.clear')} onPress={clearBounds} />
