@@ -81,10 +81,22 @@ function ListFooter({ onUnlink }) {
   );
 }
 
+function HomeList({ partner, onUnlink }) {
+  const homes = useSelector(selectJointShortlist);
+  return (
+    <FlatList
+      data={homes}
+      renderItem={renderHome}
+      contentContainerStyle={useListContentStyle()}
+      ListHeaderComponent={<ListHeader partner={partner} homeCount={homes.length} />}
+      ListEmptyComponent={NoHomes}
+      ListFooterComponent={<ListFooter onUnlink={onUnlink} />}
+    />
+  );
+}
+
 export function LinkedView({ partner }) {
   const { t } = useTranslation('partner');
-  const homes = useSelector(selectJointShortlist);
-  const contentStyle = useListContentStyle();
   const [isUnlinking, setIsUnlinking] = useState(false);
   const confirmUnlink = () => setIsUnlinking(true);
   return (
@@ -99,14 +111,7 @@ export function LinkedView({ partner }) {
         </Header>
       }
     >
-      <FlatList
-        data={homes}
-        renderItem={renderHome}
-        contentContainerStyle={contentStyle}
-        ListHeaderComponent={<ListHeader partner={partner} homeCount={homes.length} />}
-        ListEmptyComponent={NoHomes}
-        ListFooterComponent={<ListFooter onUnlink={confirmUnlink} />}
-      />
+      <HomeList partner={partner} onUnlink={confirmUnlink} />
       {isUnlinking && <UnlinkDialog partner={partner} onCancel={() => setIsUnlinking(false)} />}
     </ListScreen>
   );
