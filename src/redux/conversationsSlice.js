@@ -6,7 +6,7 @@ import {
   addOlderPage,
   EMPTY_CONVERSATION,
   startFromLatestPage,
-} from '../lib/chats/conversation';
+} from '../lib/chats';
 import { sessionEnded } from './sessionSlice';
 
 const initialState = { byThreadId: {}, uploadProgressByMessageId: {} };
