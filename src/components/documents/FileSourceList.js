@@ -1,12 +1,7 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  FILE_TYPES,
-  formatFileSize,
-  inspectFile,
-  SIGNATURE_BYTE_COUNT,
-} from '../../lib/documents';
+import { FILE_TYPES, formatFileSize, inspectFile, SIGNATURE_BYTE_COUNT } from '../../lib/documents';
 import { useServices } from '../../services/ServicesContext';
 import { Button, Column, Divider, ListItem, Notice, Row } from '../ui';
 

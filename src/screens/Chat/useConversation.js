@@ -28,7 +28,8 @@ export function useConversation(threadId) {
   const [error, runLoad] = useLoader(threadId);
   const [historyError, runHistoryLoad] = useLoader(threadId);
   const isLoadingHistory = useRef(false);
-  const sequenceAfterGap = hasMissingMessages(conversation) && conversation.messages.at(-1).sequence;
+  const sequenceAfterGap =
+    hasMissingMessages(conversation) && conversation.messages.at(-1).sequence;
   const catchUp = () => runLoad(loadMissedMessages);
 
   useEffect(() => {

@@ -35,7 +35,8 @@ function usePreview(thread) {
     const text = t('preview.failed', { text: getContentText(failedMessage) });
     return { icon: 'alert-circle', color: 'danger', text };
   }
-  if (queue.length > 0) return { text: t('preview.sending', { text: getContentText(queue.at(-1)) }) };
+  if (queue.length > 0)
+    return { text: t('preview.sending', { text: getContentText(queue.at(-1)) }) };
   if (unreadCount === 0 && (draft.text || draft.attachment)) {
     return { color: 'accent', text: t('preview.draft', { text: getContentText(draft) }) };
   }

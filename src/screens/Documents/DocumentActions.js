@@ -79,7 +79,12 @@ export function DocumentActions({ document, onSelectStep, onClose }) {
 
   return (
     <Column gap="none">
-      <ListItem icon="eye-outline" title={t('actions.open')} trailing={null} onPress={closeAndOpen} />
+      <ListItem
+        icon="eye-outline"
+        title={t('actions.open')}
+        trailing={null}
+        onPress={closeAndOpen}
+      />
       <ShareOutItem document={document} />
       {document.ownerId === partner?.id ? (
         <Disclaimer>{t('actions.partnerOwned', { name: partner.displayName })}</Disclaimer>

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { PickerField, TextField } from '../../components/ui';
 import { MAX_STEM_LENGTH, removeExtension } from '../../lib/documents';
-import { STAGE_INDEXES } from '../../lib/journey';
+import { STAGE_COUNT } from '../../lib/journey';
+
+const STAGE_INDEXES = Array.from({ length: STAGE_COUNT }, (_, offset) => offset + 1);
 
 /** The state of `DocumentFields`. `values` are the `name` and `stageIndex` to send. */
 export function useDocumentForm(document) {

@@ -16,12 +16,10 @@ import {
   Text,
 } from '../../components/ui';
 import { groupByStage } from '../../lib/documents';
-import { selectRecord } from '../../redux/records';
+import { selectCurrentStage } from '../../redux/journeySelectors';
 import { DocumentRow } from './DocumentRow';
 import { DocumentSheet } from './DocumentSheet';
 import { UploadSheet } from './UploadSheet';
-
-const selectCurrentStage = (state) => selectRecord('journey', 'current')(state)?.currentStage ?? 1;
 
 function DocumentGroups({ documents, leadingStageIndex, onShowActions }) {
   const { t } = useTranslation('documents');
