@@ -44,7 +44,10 @@ test('acceptance check 10: a PDF sent to a lawyer reaches the inbox and is filed
   await lawyerPage.getByRole('button', { name: /Alex, 1 unread message, Here is my/ }).click();
   await expect(page.getByText(/Filed in Documents › Legal · .* Read/)).toBeVisible();
   await lawyerPage.getByRole('button', { name: 'Open Proof of deposit.pdf' }).click();
-  const download = lawyerPage.waitForEvent('download', (item) => item.suggestedFilename() === pdf.name);
+  const download = lawyerPage.waitForEvent(
+    'download',
+    (item) => item.suggestedFilename() === pdf.name,
+  );
   await lawyerPage.getByRole('button', { name: 'Share or save a copy' }).click();
   expect(await readFile(await (await download).path())).toEqual(pdf.buffer);
 

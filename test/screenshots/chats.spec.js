@@ -1,10 +1,27 @@
-import { callApi, createAccount, createSession, expect, openApp, setIsOnline, test } from '../e2e/support';
-import { buildPdf, chooseFile, createLawyer, createThread, typeAndSend } from '../e2e/support/chats';
+import {
+  callApi,
+  createAccount,
+  createSession,
+  expect,
+  openApp,
+  setIsOnline,
+  test,
+} from '../e2e/support';
+import {
+  buildPdf,
+  chooseFile,
+  createLawyer,
+  createThread,
+  typeAndSend,
+} from '../e2e/support/chats';
 import { API_URL } from '../e2e/support/environment';
 import { captureScreen } from './captureScreen';
 
 const LONG_NAME = 'Alexandra Featherstonehaugh-Cholmondeley';
-const SERVER_ERROR = { code: 'internal_error', message: 'Something went wrong on our side. Try again.' };
+const SERVER_ERROR = {
+  code: 'internal_error',
+  message: 'Something went wrong on our side. Try again.',
+};
 
 const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
@@ -25,7 +42,9 @@ function interceptFrames(page, getReply = () => null) {
 async function captureLoadStates(page, name, { url, ...options }) {
   let failRequests;
   const failure = new Promise((resolve) => (failRequests = resolve));
-  await page.route(url, (route) => failure.then(() => route.fulfill({ status: 400, json: SERVER_ERROR })));
+  await page.route(url, (route) =>
+    failure.then(() => route.fulfill({ status: 400, json: SERVER_ERROR })),
+  );
   await openApp(page, options);
   await expect(page.getByLabel('Loading').last()).toBeVisible();
   await captureScreen(page, `${name}-loading`);
@@ -84,7 +103,9 @@ test('new chat', async ({ page }) => {
 test('unsent messages', async ({ page }) => {
   const { buyer, path } = await createThread(['Could you start the searches this week?']);
   await interceptFrames(page, ({ type, data }) =>
-    type === 'message.send' ? { type: 'error', data: { ...SERVER_ERROR, requestId: data.id } } : null,
+    type === 'message.send'
+      ? { type: 'error', data: { ...SERVER_ERROR, requestId: data.id } }
+      : null,
   );
   await openApp(page, { session: buyer, path });
   await typeAndSend(page, 'The seller wants to exchange by March.');
@@ -132,7 +153,11 @@ test('chat load states', async ({ page }) => {
 
 test('documents load states', async ({ page }) => {
   const url = `${API_URL}/documents`;
-  await captureLoadStates(page, 'documents', { url, session: await createAccount(), path: '/documents' });
+  await captureLoadStates(page, 'documents', {
+    url,
+    session: await createAccount(),
+    path: '/documents',
+  });
 });
 
 test('documents', async ({ page }) => {
