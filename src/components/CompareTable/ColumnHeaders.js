@@ -47,5 +47,6 @@ export function ColumnHeaders({ columns, layout }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { paddingBottom: SPACING.sm, borderBottomWidth: 1, borderBottomColor: colors.track },
   picture: { marginBottom: 6, marginHorizontal: 1 },
-  captions: { paddingRight: 0 },
+  // Subtitles stay in line when only some titles wrap.
+  captions: { flexGrow: 1, justifyContent: 'space-between', paddingRight: 0 },
 }));

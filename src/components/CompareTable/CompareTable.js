@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { keepDifferences } from '../../lib/compare';
-import { Column, Icon, Notice, Row, Switch, Text } from '../ui';
+import { Column, Icon, Notice, Row, Switch, Text, useListContentStyle } from '../ui';
 import { ColumnHeaders } from './ColumnHeaders';
 import { useTableLayout } from './layout';
 import { RowGroup } from './RowGroup';
@@ -52,7 +52,7 @@ export function CompareTable({ columns, groups, footer, onEditCell }) {
   return (
     <Column fill gap="none">
       <ColumnHeaders columns={columns} layout={layout} />
-      <ScrollView contentContainerStyle={[styles.content, layout.styles.margin]}>
+      <ScrollView contentContainerStyle={[useListContentStyle(), layout.styles.margin]}>
         <Toolbar
           isDifferencesOnly={isDifferencesOnly}
           onChangeDifferencesOnly={setIsDifferencesOnly}
@@ -74,6 +74,5 @@ export function CompareTable({ columns, groups, footer, onEditCell }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
   toolbar: { marginBottom: -SPACING.sm, paddingHorizontal: SPACING.md },
 });
