@@ -3,10 +3,10 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createThemedStyles, Icon, Text, Touchable } from '../components/ui';
+import { CountBadge, createThemedStyles, Icon, Text, Touchable } from '../components/ui';
 import { SPACING } from '../constants/theme';
 
-export function TabBar({ tabs, state, navigation, insets }) {
+export function TabBar({ tabs, countsByTab, state, navigation, insets }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
@@ -35,7 +35,10 @@ export function TabBar({ tabs, state, navigation, insets }) {
             onPress={() => selectTab(route)}
             style={styles.tab}
           >
-            <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+            <View>
+              <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+              <CountBadge count={countsByTab?.[route.name]} style={styles.count} />
+            </View>
             <Text
               variant="caption"
               weight={isSelected ? 'semibold' : 'medium'}
@@ -58,5 +61,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  count: { right: -12 },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.sm, paddingBottom: 6 },
 }));

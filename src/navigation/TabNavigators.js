@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useUnreadCount } from '../hooks/useUnreadCount';
 import { InboxScreen } from '../screens/Chats/InboxScreen';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
 import { HomesScreen } from '../screens/Homes/HomesScreen';
@@ -25,11 +26,11 @@ const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
 
 const Tab = createBottomTabNavigator();
 
-function Tabs({ tabs }) {
+function Tabs({ tabs, countsByTab }) {
   return (
     <Tab.Navigator
       screenOptions={SCREEN_OPTIONS}
-      tabBar={(props) => <TabBar tabs={tabs} {...props} />}
+      tabBar={(props) => <TabBar tabs={tabs} countsByTab={countsByTab} {...props} />}
     >
       {Object.entries(tabs).map(([name, { component }]) => (
         <Tab.Screen key={name} name={name} component={component} />
@@ -43,5 +44,5 @@ export function BuyerTabs() {
 }
 
 export function ProfessionalTabs() {
-  return <Tabs tabs={PROFESSIONAL_TABS} />;
+  return <Tabs tabs={PROFESSIONAL_TABS} countsByTab={{ Inbox: useUnreadCount() }} />;
 }

@@ -1,8 +1,6 @@
-import { View } from 'react-native';
-
 import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
+import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
-import { Text } from './Text';
 import { createThemedStyles } from './ThemeContext';
 import { Touchable } from './Touchable';
 
@@ -12,7 +10,6 @@ const ICON_COLORS = {
   tinted: 'accent',
   primary: 'white',
 };
-const MAX_DISPLAYED_COUNT = 99;
 
 /**
  * A round 44 px button. `label` is read by screen readers, so it should include any `count`.
@@ -38,13 +35,7 @@ export function IconButton({
       {...props}
     >
       <Icon name={icon} size={22} color={iconColor} />
-      {count > 0 && (
-        <View style={styles.count}>
-          <Text variant="caption" weight="bold" color="white" maxFontSizeMultiplier={1.2}>
-            {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
-          </Text>
-        </View>
-      )}
+      <CountBadge count={count} />
     </Touchable>
   );
 }
@@ -61,16 +52,4 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
   tinted: { backgroundColor: colors.accentTint },
   primary: { backgroundColor: colors.primary },
   disabled: { backgroundColor: colors.track },
-  count: {
-    position: 'absolute',
-    top: -4,
-    right: -4,
-    minWidth: 20,
-    minHeight: 20,
-    paddingHorizontal: 5,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-    backgroundColor: colors.primary,
-  },
 }));

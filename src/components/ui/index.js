@@ -5,6 +5,7 @@ export { Button } from './Button';
 export { Card, ListCard } from './Card';
 export { CheckIndicator, Checkbox } from './Checkbox';
 export { Chip } from './Chip';
+export { CountBadge } from './CountBadge';
 export { Dialog, DiscardDialog } from './Dialog';
 export { Disclaimer } from './Disclaimer';
 export { EmptyState } from './EmptyState';
