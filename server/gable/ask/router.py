@@ -1,9 +1,12 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Depends, FastAPI, Query
 
 from gable.ask.engine import Question
+from gable.ask.factory import load_guide_engine
 from gable.ask.schemas import (
     AnswerResponse,
     AskHistoryPage,
@@ -17,7 +20,15 @@ from gable.dependencies import Context, Session
 from gable.journeys.schemas import StageIndex
 from gable.regions.types import Region
 
-router = APIRouter(tags=["ask"])
+
+@asynccontextmanager
+async def preload_guide(app: FastAPI) -> AsyncIterator[None]:
+    """An invalid guide stops the server from starting, and no request waits for the index."""
+    load_guide_engine()
+    yield
+
+
+router = APIRouter(tags=["ask"], lifespan=preload_guide)
 
 
 async def get_buyer_region(user: CurrentBuyer) -> Region:
