@@ -31,7 +31,7 @@ test('settings deletion and sign-out', async ({ page }) => {
   await pressButton(page, /Delete my account/);
   await captureScreen(page, 'settings-deletion');
   await pressButton(page, 'Request deletion');
-  await expect(page.getByText('Keep my account')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Keep my account' })).toBeVisible();
   await captureScreen(page, 'settings-pending', { isFullHeight: true });
   await setIsOnline(page, false);
   await page.getByRole('switch', { name: 'Show pence' }).click();

@@ -21,11 +21,12 @@ import { QuestionHistory } from './QuestionHistory';
 import { SuggestedQuestions } from './SuggestedQuestions';
 import { useConversation } from './useConversation';
 
-/** Questions close to the answer on screen when it has any, and otherwise the stage's own. */
+/** The suggestions of the answer on screen when it has any, and otherwise the stage's own. */
 function getSuggestions(exchange, overview) {
   const askLog = exchange?.askLog;
-  if (askLog?.isAnswered && askLog.suggestedQuestions.length > 0) {
-    return { titleKey: 'relatedQuestions', questions: askLog.suggestedQuestions };
+  if (askLog?.suggestedQuestions.length > 0) {
+    const titleKey = askLog.isAnswered ? 'relatedQuestions' : 'commonQuestions';
+    return { titleKey, questions: askLog.suggestedQuestions };
   }
   const shownQuestion = askLog?.title ?? exchange?.question;
   const questions = overview?.commonQuestions.filter((question) => question !== shownQuestion);
@@ -72,7 +73,7 @@ export function AskScreen() {
           message={t('intro.message')}
         />
       )}
-      {isLoading && <ListSkeleton rowCount={3} />}
+      {isLoading && !isOffline && <ListSkeleton rowCount={3} />}
       {isLimitReached ? (
         <Notice icon="moon-outline" title={t('limit.title')} message={t('limit.message')} />
       ) : (
