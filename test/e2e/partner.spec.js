@@ -51,7 +51,7 @@ test('a buyer whose partner unlinks is told, and keeps the homes', async ({ page
   await linkAccounts(priya, tom);
   await saveRatedHome(tom, { address: '7 Mill Lane', rating: 3 });
   await openApp(page, { session: priya, path: '/partner' });
-  await expect(page.getByText('You and Tom')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'You and Tom' })).toBeVisible();
 
   await callApi('DELETE', '/partner/link', tom);
 

@@ -15,7 +15,7 @@ test('partner link', async ({ page }) => {
   const expiredCode = await createLinkCode(codeOwner);
   await callApi('POST', '/dev/partner/expire-codes', codeOwner);
   await openApp(page, { session: await createAccount(), path: '/partner' });
-  await expect(page.getByText('Buy together')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Buy together' })).toBeVisible();
   await captureScreen(page, 'partner-invite');
 
   await page.getByRole('button', { name: 'Get a code to send' }).click();
@@ -36,7 +36,7 @@ test('partner link', async ({ page }) => {
 
 test('linked partner', async ({ page }) => {
   await openApp(page, { session: await createSession('priya@example.com'), path: '/partner' });
-  await expect(page.getByText('You and Tom')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'You and Tom' })).toBeVisible();
   await captureScreen(page, 'partner-linked', { isFullHeight: true });
 
   await page.getByRole('button', { name: 'Unlink', exact: true }).click();
@@ -52,7 +52,7 @@ test('newly linked partner who has owned before', async ({ page }) => {
     firstPurchase: false,
   });
   await openApp(page, { session, path: '/partner' });
-  await expect(page.getByText('Buy together')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Buy together' })).toBeVisible();
 
   await linkAccounts(session, partner);
 
