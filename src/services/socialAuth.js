@@ -1,13 +1,11 @@
 import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication';
+import { applicationId } from 'expo-application';
 import { AuthRequest, exchangeCodeAsync, makeRedirectUri, Prompt } from 'expo-auth-session';
-import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
 const REDIRECT_PATH = 'oauthredirect';
 const CANCELLATION_ERRORS = ['access_denied', 'user_cancelled_authorize'];
-
-const platform = Platform.select({ ios: 'ios', default: 'android' });
 
 /** Returns the parameters of the provider's response, or null when the user backs out. */
 async function promptInBrowser(request, provider, options) {
@@ -19,8 +17,6 @@ async function promptInBrowser(request, provider, options) {
 
 /** Google's flow for installed apps: a code with PKCE, redirected to the application id's scheme. */
 async function runCodeFlow(provider, nonceHash) {
-  const { ios, android } = Constants.expoConfig;
-  const applicationId = platform === 'ios' ? ios.bundleIdentifier : android.package;
   const client = {
     clientId: provider.clientId,
     redirectUri: makeRedirectUri({
@@ -72,7 +68,7 @@ async function runNativeFlow(_provider, nonceHash) {
 const FLOWS = { code: runCodeFlow, form_post: runFormPostFlow, native: runNativeFlow };
 
 export const socialAuth = {
-  platform,
+  platform: Platform.select({ ios: 'ios', default: 'android' }),
 
   /**
    * The provider sees only the hash of `nonce`, so an intercepted ID token cannot sign in.

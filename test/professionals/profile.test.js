@@ -7,12 +7,13 @@ import { buildProfessional } from './fixtures';
 const PROFESSIONAL = { role: 'professional', buyerType: null, firstPurchase: null };
 
 async function renderProfile({ profile = buildProfessional(), ...options } = {}) {
-  const saveProfile = jest.fn(({ body }) => ({ profile: buildProfessional(body) }));
+  let response = { profile };
+  const saveProfile = jest.fn(({ body }) => (response = { profile: buildProfessional(body) }));
   const app = await renderApp({
     user: PROFESSIONAL,
     path: '/profile/edit',
     handlers: {
-      'GET /me/professional-profile': () => ({ profile }),
+      'GET /me/professional-profile': () => response,
       'PUT /me/professional-profile': saveProfile,
     },
     ...options,

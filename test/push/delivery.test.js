@@ -84,7 +84,7 @@ describe('while the app is open', () => {
     await deliver();
     fireEvent.press(screen.getByRole('button', { name: 'Open' }));
 
-    expect(await screen.findByText('Alert matches')).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Notifications' })).toBeOnTheScreen();
     expect(show).not.toHaveBeenCalled();
   });
 
@@ -93,7 +93,7 @@ describe('while the app is open', () => {
 
     act(() => services.notifications.tap(show.mock.calls[0][0].route));
 
-    expect(await screen.findByText('Alert matches')).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Notifications' })).toBeOnTheScreen();
   });
 });
 

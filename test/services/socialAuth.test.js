@@ -10,6 +10,7 @@ jest.mock('expo-apple-authentication', () => ({
   AppleAuthenticationScope: { EMAIL: 1 },
   signInAsync: jest.fn(),
 }));
+jest.mock('expo-application', () => ({ applicationId: 'app.gable.mobile' }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),

@@ -12,7 +12,9 @@ from gable.places.parser import Postcode, normalise_name, parse_names, parse_pos
 
 HOME_REGION_WEIGHT = 5
 IRISH_REGIONS = frozenset({"ireland", "northern_ireland"})
-LANDMARK_POPULATION_EXPONENT = 0.33
+# A higher exponent favours a larger town over a nearer one.
+ADDRESS_POPULATION_EXPONENT = 0.33
+QUALIFIER_POPULATION_EXPONENT = 0.45
 MAX_PARENT_DISTANCE_METRES = 80_000
 MAX_SUGGESTIONS = 3
 MIN_ALTERNATIVE_DISTANCE_METRES = 5_000
@@ -62,7 +64,8 @@ def describe_place(place: Place) -> str:
     """Returns a label for other people to read: a postcode is preceded by its town."""
     if not place.is_postcode:
         return place.label
-    return f"{rank_landmarks(place.point)[0].name}, {place.label}"
+    town = rank_landmarks(place.point, ADDRESS_POPULATION_EXPONENT)[0]
+    return f"{town.name}, {place.label}"
 
 
 def locate_postcode(postcode: Postcode, region: str | None) -> Point | None:
@@ -122,7 +125,7 @@ def label_town(town: Town) -> str:
     namesakes = towns_by_key[normalise_name(town.name)]
     if all(select_town(namesakes, [], other.region) == town for other in namesakes):
         return town.name
-    for landmark in rank_landmarks(town.point):
+    for landmark in rank_landmarks(town.point, QUALIFIER_POPULATION_EXPONENT):
         parents = towns_by_key[normalise_name(landmark.name)]
         is_neighbour = landmark.region == town.region and town not in parents
         if is_neighbour and select_town(namesakes, parents, None) == town:
@@ -130,11 +133,11 @@ def label_town(town: Town) -> str:
     return town.name
 
 
-def rank_landmarks(point: Point) -> list[Town]:
+def rank_landmarks(point: Point, population_exponent: float) -> list[Town]:
     """Returns sizeable towns, best description of `point` first, trading distance against size."""
     return sorted(
         load_gazetteer().landmarks,
         key=lambda town: (
-            calculate_distance(point, town.point) / town.population**LANDMARK_POPULATION_EXPONENT
+            calculate_distance(point, town.point) / town.population**population_exponent
         ),
     )

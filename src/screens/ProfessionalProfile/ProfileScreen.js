@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetOwnProfileQuery } from '../../api/professionals';
 import { OfflineNotice } from '../../components/OfflineNotice';
+import { PendingDeletionNotice } from '../../components/PendingDeletionNotice';
 import { ProfessionalSummary } from '../../components/professionals/ProfessionalSummary';
 import { ProfileSkeleton } from '../../components/professionals/ProfileSkeleton';
 import {
@@ -13,6 +14,7 @@ import {
   Screen,
   TabHeader,
 } from '../../components/ui';
+import { findMissingFields } from '../../lib/professionals';
 import { ListingNotice } from './ListingNotice';
 
 function ProfileContent({ profile, onEdit }) {
@@ -27,6 +29,9 @@ function ProfileContent({ profile, onEdit }) {
   return (
     <>
       <ListingNotice profile={profile} />
+      {findMissingFields(profile).length > 0 && (
+        <Button title={t('profile.finish')} onPress={onEdit} />
+      )}
       <ProfessionalSummary professional={profile} />
       <Disclaimer>{t(profile.verified ? 'profile.verified' : 'profile.notVerified')}</Disclaimer>
     </>
@@ -41,6 +46,9 @@ export function ProfileScreen({ navigation }) {
     <Screen
       header={
         <TabHeader title={t('profile.title')}>
+          {data?.profile && (
+            <IconButton icon="create-outline" label={t('profile.edit')} onPress={openEditor} />
+          )}
           <IconButton
             icon="settings-outline"
             label={t('profile.settings')}
@@ -48,13 +56,9 @@ export function ProfileScreen({ navigation }) {
           />
         </TabHeader>
       }
-      footer={
-        data?.profile && (
-          <Button icon="create-outline" title={t('profile.edit')} onPress={openEditor} />
-        )
-      }
     >
       <OfflineNotice message={t('profile.offline')} />
+      <PendingDeletionNotice />
       {data && <ProfileContent profile={data.profile} onEdit={openEditor} />}
       {!data && error && (
         <LoadError title={t('profile.loadFailed')} error={error} onRetry={refetch} />

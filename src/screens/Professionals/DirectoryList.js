@@ -6,6 +6,7 @@ import { useSearchProfessionalsInfiniteQuery } from '../../api/professionals';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import {
   Button,
+  Column,
   Disclaimer,
   EmptyState,
   ListSkeleton,
@@ -15,6 +16,7 @@ import {
 } from '../../components/ui';
 import { SPACING } from '../../constants/theme';
 import { convertToMetres } from '../../lib/professionals';
+import { selectIsOffline } from '../../redux/connectionSlice';
 import { selectUser } from '../../redux/sessionSlice';
 import { LocationNotice } from './LocationNotice';
 import { AmbiguousPlace, UnknownPlace } from './PlaceSuggestions';
@@ -45,6 +47,7 @@ function NoResults({ kind, onRemoveRadius }) {
 
 export function DirectoryList({ kind, searchOrigin, unit, radius, onRemoveRadius }) {
   const { t } = useTranslation('professionals');
+  const isOffline = useSelector(selectIsOffline);
   const { origin, locationStatus, selectPlace } = searchOrigin;
   const hasOrigin = Boolean(origin.place || origin.position);
   const radiusMetres = hasOrigin ? convertToMetres(radius, unit) : null;
@@ -52,6 +55,16 @@ export function DirectoryList({ kind, searchOrigin, unit, radius, onRemoveRadius
   const pages = query.currentData?.pages;
   const place = pages?.[0].place;
   const professionals = pages?.flatMap((page) => page.items) ?? [];
+  const notices = [
+    isOffline && <OfflineNotice key="offline" message={t('search.offline')} />,
+    ['denied', 'unavailable'].includes(locationStatus) && (
+      <LocationNotice key="location" status={locationStatus} />
+    ),
+    !hasOrigin && professionals.length > 0 && <RegionCaption key="region" />,
+    place?.label && place.suggestions.length > 0 && (
+      <AmbiguousPlace key="place" {...place} onSelect={selectPlace} />
+    ),
+  ].filter(Boolean);
   const loadError = query.isError && (
     <LoadError
       title={t('search.loadFailed')}
@@ -85,31 +98,17 @@ export function DirectoryList({ kind, searchOrigin, unit, radius, onRemoveRadius
       renderItem={({ item, index }) => (
         <ProfessionalCard professional={item} index={index} unit={unit} />
       )}
-      ListHeaderComponent={
-        <>
-          <OfflineNotice message={t('search.offline')} />
-          {['denied', 'unavailable'].includes(locationStatus) && (
-            <LocationNotice status={locationStatus} />
-          )}
-          {!hasOrigin && professionals.length > 0 && <RegionCaption />}
-          {Boolean(place?.label) && place.suggestions.length > 0 && (
-            <AmbiguousPlace {...place} onSelect={selectPlace} />
-          )}
-        </>
-      }
-      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponent={notices.length > 0 ? <Column>{notices}</Column> : null}
       ListEmptyComponent={renderEmptyList()}
       ListFooterComponent={renderFooter()}
       onEndReached={loadNextPage}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[useListContentStyle(), styles.content]}
+      contentContainerStyle={useListContentStyle()}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 0 },
-  header: { gap: SPACING.md },
   caption: { paddingHorizontal: SPACING.xs },
 });

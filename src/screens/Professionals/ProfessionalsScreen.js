@@ -34,5 +34,5 @@ export function ProfessionalsScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xs },
+  filters: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 });
