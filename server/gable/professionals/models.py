@@ -21,8 +21,10 @@ class ProfessionalProfile(Base):
 
     __tablename__ = "professional_profiles"
     __table_args__ = (
-        # Covers the directory's distance query, which then reads only one page of rows.
-        Index("ix_professional_profiles_directory", "kind", "is_complete", "lat", "lng"),
+        # Covers the directory's ranking queries, which then read only one page of rows.
+        Index(
+            "ix_professional_profiles_directory", "kind", "is_complete", "lat", "lng", "verified"
+        ),
         TABLE_OPTIONS,
     )
 

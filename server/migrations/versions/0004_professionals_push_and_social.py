@@ -58,7 +58,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_professional_profiles_directory",
         "professional_profiles",
-        ["kind", "is_complete", "lat", "lng"],
+        ["kind", "is_complete", "lat", "lng", "verified"],
         unique=False,
     )
     op.create_table(
