@@ -18,7 +18,7 @@ const loadPage =
   (threadId, params, createAction) =>
   async (dispatch, _getState, { apiClient }) => {
     const page = await fetchMessagePage(apiClient, threadId, params);
-    dispatch(createAction({ threadId, data: page }));
+    dispatch(createAction({ threadId, data: { ...page, ...params } }));
     dispatch(dequeueMessages(page.items));
     return page;
   };

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {
   addMessages,
   addNewerPage,
+  addOlderPage,
   buildTimeline,
   clearTransientFailures,
   EMPTY_CONVERSATION,
@@ -50,6 +51,15 @@ describe('conversation', () => {
     const conversation = startFromLatestPage(loadConversation([1, 2]), buildPage([60, 61]));
 
     expect(getSequences(conversation)).toEqual([60, 61]);
+  });
+
+  test.each([
+    [60, [58, 59, 60]],
+    [10, [60]],
+  ])('adds history requested before sequence %i only if it joins', (before, expectedSequences) => {
+    const page = { ...buildPage([before - 2, before - 1]), before };
+
+    expect(getSequences(addOlderPage(loadConversation([60]), page))).toEqual(expectedSequences);
   });
 
   test('does not take the gaps that a deleted account leaves for missing messages', () => {

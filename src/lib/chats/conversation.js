@@ -28,7 +28,9 @@ export function addNewerPage(conversation, { items }) {
   return addMessages({ ...conversation, syncedSequence }, items);
 }
 
-export function addOlderPage(conversation, { items, hasMore }) {
+/** Ignores a page requested `before` a message that is no longer the oldest: it leaves a gap. */
+export function addOlderPage(conversation, { items, hasMore, before }) {
+  if (before !== conversation.messages[0]?.sequence) return conversation;
   return addMessages({ ...conversation, hasOlderMessages: hasMore }, items);
 }
 

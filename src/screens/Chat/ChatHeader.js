@@ -26,7 +26,7 @@ export function ChatHeader({ counterpart, children }) {
         <CounterpartName counterpart={counterpart} />
         {Boolean(role) && (
           <Text variant="small" color="foregroundMuted" numberOfLines={1}>
-            {role}
+            {counterpart.kind && !counterpart.verified ? `${verification} · ${role}` : role}
           </Text>
         )}
       </Column>

@@ -35,6 +35,7 @@ export function ChatOptionsSheet({ thread, onClose }) {
           isLoading={isLoading}
           onPress={() => saveBlock(true)}
         />
+        <Button variant="text" title={t('common:actions.cancel')} onPress={onClose} />
       </BottomSheet>
     );
   }

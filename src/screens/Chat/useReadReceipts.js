@@ -6,7 +6,7 @@ import { getReadableSequence } from '../../lib/chats';
 import { selectSocketStatus } from '../../redux/connectionSlice';
 import { useServices } from '../../services/ServicesContext';
 
-/** Marks the loaded messages read while the thread is in view. The socket is open only then. */
+/** Marks the loaded messages read while the thread is in view. The background has no socket. */
 export function useReadReceipts({ thread, conversation, userId }) {
   const { socket } = useServices();
   const isFocused = useIsFocused();

@@ -53,6 +53,8 @@ function DeleteConfirmation({ document, onClose }) {
         isLoading={isLoading}
         onPress={confirmDeletion}
       />
+      {/* This lies where the Delete row was, so a double tap deletes nothing. */}
+      <Button variant="text" title={t('common:actions.cancel')} onPress={onClose} />
     </>
   );
 }

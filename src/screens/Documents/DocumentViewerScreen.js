@@ -42,7 +42,7 @@ export function DocumentViewerScreen({ navigation, route: { params: document } }
     if (problem) {
       return (
         <EmptyState
-          illustration="documents"
+          illustration={file ? 'documents' : 'offline'}
           title={t('viewer.failed')}
           message={t(`problems.${problem}`)}
           style={styles.padded}
