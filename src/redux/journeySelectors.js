@@ -1,4 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { buildStages, getJourneyProfile, listTasks, summarizeStages } from '../lib/journey';
 import { i18n } from '../locales';
@@ -13,8 +14,11 @@ const getTemplateText = (slug) => ({
 
 export const selectCurrentStage = (state) => selectJourneyRecord(state)?.currentStage ?? 1;
 
-export const selectJourneyProfile = createSelector([selectJourneyRecord], (record) =>
-  getJourneyProfile(record ?? {}),
+// The equality check keeps the task list's identity when only `currentStage` changes.
+export const selectJourneyProfile = createSelector(
+  [selectJourneyRecord],
+  (record) => getJourneyProfile(record ?? {}),
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 /** Starter and custom tasks that are not deleted: see `listTasks`. */
