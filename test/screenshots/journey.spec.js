@@ -87,7 +87,7 @@ test('reminders switched off', async ({ page }) => {
     token: session.token,
     body: { reminder: false },
   });
-  await openApp(page, { session, path: '/tasks/starter.check_credit' });
+  await openApp(page, { session, path: '/stages/1?taskKey=starter.check_credit' });
   await expect(page.getByRole('dialog').getByText('Reminders are switched off')).toBeVisible();
   await captureScreen(page, 'task-reminders-off');
 });
