@@ -13,6 +13,7 @@ from gable.users.schemas import UserResponse
 
 router = APIRouter(tags=["account"])
 
+ZIP_MEDIA_TYPE = "application/zip"
 EXPORT_LIMIT = RateLimit(
     name="export",
     max_attempt_count=10,
@@ -27,17 +28,20 @@ DELETION_REQUEST_LIMIT = RateLimit(
 )
 
 
-class ZipResponse(StreamingResponse):
-    media_type = "application/zip"
-
-
-@router.get("/me/export", response_class=ZipResponse)
-async def export_account(user: CurrentUser, context: Context, session: Session) -> ZipResponse:
+@router.get(
+    "/me/export",
+    response_class=StreamingResponse,
+    responses={200: {"content": {ZIP_MEDIA_TYPE: {}}}},
+)
+async def export_account(
+    user: CurrentUser, context: Context, session: Session
+) -> StreamingResponse:
     """The records are read first, so the download holds no database connection."""
     await enforce_rate_limit(session, limit=EXPORT_LIMIT, subject=user.id)
     export = await build_export(session, user=user)
-    return ZipResponse(
+    return StreamingResponse(
         stream_archive(export, storage=context.storage),
+        media_type=ZIP_MEDIA_TYPE,
         headers={
             "Content-Disposition": 'attachment; filename="gable-export.zip"',
             "Cache-Control": "no-store",

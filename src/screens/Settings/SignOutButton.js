@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, Dialog } from '../../components/ui';
+import { selectMessageQueue } from '../../redux/messageQueue';
 import { selectOutbox } from '../../redux/outboxSlice';
 import { selectHasUnsentPhotos } from '../../redux/photoSelectors';
 import { signOut } from '../../redux/sessionActions';
 
 const selectHasUnsentWork = (state) =>
-  selectOutbox(state).length > 0 || selectHasUnsentPhotos(state);
+  selectOutbox(state).length > 0 ||
+  selectMessageQueue(state).length > 0 ||
+  selectHasUnsentPhotos(state);
 
 export function SignOutButton() {
   const { t } = useTranslation('settings');
