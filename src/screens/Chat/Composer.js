@@ -21,12 +21,10 @@ export function Composer({ counterpart, appendedText = '', disabled = false, onS
   const dispatch = useDispatch();
   const draft = useSelector(selectDraft(counterpart.id));
   const [isAttachSheetOpen, setIsAttachSheetOpen] = useState(false);
-  const [contentHeight, setContentHeight] = useState(0);
   const { attachment } = draft;
   const text = `${draft.text.trim()}\n\n${appendedText}`.trim();
   const excessCount = countExcessCharacters(text);
   const canSend = !disabled && excessCount === 0 && Boolean(text || attachment);
-  const heightStyle = { height: draft.text ? contentHeight : MIN_TOUCH_SIZE };
 
   return (
     <>
@@ -49,16 +47,16 @@ export function Composer({ counterpart, appendedText = '', disabled = false, onS
         />
         <TextField
           multiline
+          rows={draft.text ? undefined : 1}
           isLabelHidden
           label={t('composer.label')}
           placeholder={t('composer.label')}
           value={draft.text}
           isInvalid={excessCount > 0}
           onChangeText={(value) => dispatch(updateDraft(counterpart.id, { text: value }))}
-          onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
           style={styles.field}
           boxStyle={styles.box}
-          inputStyle={[styles.input, heightStyle]}
+          inputStyle={styles.input}
         />
         <IconButton
           variant="primary"
