@@ -42,7 +42,7 @@ test('acceptance check 10: a PDF sent to a lawyer reaches the inbox and is filed
   await typeAndSend(page, 'Here is my deposit.');
 
   await lawyerPage.getByRole('button', { name: /Alex, 1 unread message, Here is my/ }).click();
-  await expect(page.getByText(/Filed in Documents › Legal · .* Read/)).toBeVisible();
+  await expect(page.getByText(/Filed in Documents › Legal · [\d:]+ · Read/)).toBeVisible();
   await lawyerPage.getByRole('button', { name: 'Open Proof of deposit.pdf' }).click();
   const download = lawyerPage.waitForEvent(
     'download',
@@ -96,7 +96,7 @@ test('an attachment queued offline is sent after a restart', async ({ page }) =>
   await page.reload();
   await setIsOnline(page, true);
 
-  await expect(page.getByText(/Filed in Documents › Legal · .* Sent/)).toBeVisible();
+  await expect(page.getByText(/Filed in Documents › Legal · [\d:]+ · Sent/)).toBeVisible();
   const { items } = await callApi('GET', `/threads/${threadId}/messages`, buyer);
   expect(items.map(({ document }) => document?.name)).toEqual([undefined, 'Payslip.pdf']);
 });
