@@ -49,7 +49,8 @@ class FeedQuery(ApiSchema):
 
     @property
     def priority_ids(self) -> list[str]:
-        return self.priorities.split(",") if self.priorities else []
+        """Empty unless the sort uses them."""
+        return self.priorities.split(",") if self.priorities and self.sort == "best_match" else []
 
 
 class Listing(PropertyRecord):

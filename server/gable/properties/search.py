@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import Row, Select, false, func, literal, select
+from sqlalchemy import Integer, Numeric, Row, Select, String, false, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.properties.areas import choose_currency, create_area_key, find_aliases
@@ -16,7 +16,7 @@ from gable.regions.types import Region
 # Counting stops here, so that its cost does not grow with the feed.
 MAX_TOTAL_COUNT = 1000
 
-LISTING_COLUMNS = [getattr(Property, name) for name in Listing.model_fields]
+LISTING_COLUMNS = [Property.__table__.c[name] for name in Listing.model_fields]
 DATE_KEYS: SortKeys = {"listed_at": Property.listed_at, "id": Property.id}
 PRICE_KEYS: SortKeys = {"price": Property.price, "id": Property.id}
 
@@ -26,14 +26,15 @@ Rows = list[Row[*tuple[Any, ...]]]
 def select_matching_ids(
     query: FeedQuery, *, currency: Currency, aliases: list[AreaAlias]
 ) -> Select[Any]:
+    # With explicit types, set and unset filters share one entry of SQLAlchemy's statement cache.
     statement = select(Property.id).where(
         *create_filter_conditions(
             currency=literal(currency),
-            area_key=literal(create_area_key(query.area) if query.area else None),
-            min_price=literal(query.min_price),
-            max_price=literal(query.max_price),
-            min_beds=literal(query.beds),
-            property_type=literal(query.type),
+            area_key=literal(create_area_key(query.area) if query.area else None, String),
+            min_price=literal(query.min_price, Numeric),
+            max_price=literal(query.max_price, Numeric),
+            min_beds=literal(query.beds, Integer),
+            property_type=literal(query.type, String),
         )
     )
     if not query.area:
@@ -86,7 +87,7 @@ async def load_page_rows(
     session: AsyncSession, matching_ids: Select[Any], query: FeedQuery
 ) -> Rows:
     """Returns one row more than `query.limit` when a further page exists."""
-    if query.sort == "best_match" and query.priority_ids:
+    if query.priority_ids:
         return await load_best_matches(session, matching_ids, query)
     sort_keys = PRICE_KEYS if query.sort in ("price_asc", "price_desc") else DATE_KEYS
     return await load_sorted_rows(session, matching_ids, query, sort_keys=sort_keys)

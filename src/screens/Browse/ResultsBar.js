@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
   bar: { marginBottom: -SPACING.md, paddingHorizontal: SPACING.xs },
   control: {
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
