@@ -68,6 +68,8 @@ def create_database_engine(database_url: str | URL) -> AsyncEngine:
         isolation_level="READ COMMITTED",
         hide_parameters=True,
         pool_pre_ping=True,
+        # A connection ends its own transaction on close, so a second ROLLBACK is a wasted trip.
+        pool_reset_on_return=None,
         pool_size=20,
         max_overflow=0,
         pool_timeout=10,

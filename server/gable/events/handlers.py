@@ -14,11 +14,7 @@ from gable.validation import convert_validation_errors
 logger = logging.getLogger(__name__)
 
 
-async def handle_ping(request: FrameRequest) -> Frame:
-    return Frame(type="pong", data={})
-
-
-FRAME_HANDLERS: dict[str, FrameHandler] = {"ping": handle_ping, **THREAD_FRAME_HANDLERS}
+FRAME_HANDLERS: dict[str, FrameHandler] = {**THREAD_FRAME_HANDLERS}
 
 
 def create_error_frame(error: ApiError, frame: Frame | None) -> Frame:
@@ -30,6 +26,8 @@ def create_error_frame(error: ApiError, frame: Frame | None) -> Frame:
 
 
 async def dispatch_frame(context: AppContext, token: str, frame: Frame) -> Frame | None:
+    if frame.type == "ping":
+        return Frame(type="pong", data={})
     async with context.begin_transaction() as session:
         auth_session = await authenticate_token(session, settings=context.settings, token=token)
         if frame.type not in FRAME_HANDLERS:

@@ -2,6 +2,7 @@
 
 import asyncio
 from contextlib import suppress
+from time import monotonic
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from starlette.websockets import WebSocketDisconnected, WebSocketState
@@ -40,12 +41,15 @@ async def forward_events(
 
 
 async def receive_frames(websocket: WebSocket, context: AppContext, token: str) -> None:
+    next_check_time = monotonic() + TOKEN_CHECK_INTERVAL_SECONDS
     while True:
         try:
-            message = await asyncio.wait_for(websocket.receive(), TOKEN_CHECK_INTERVAL_SECONDS)
+            async with asyncio.timeout(next_check_time - monotonic()):
+                message = await websocket.receive()
         except TimeoutError:
-            # The revocation event may be lost, so a silent socket is checked too.
+            # The revocation event may be lost, and a socket that only listens is never refused.
             await authenticate_socket(context, token)
+            next_check_time = monotonic() + TOKEN_CHECK_INTERVAL_SECONDS
             continue
         if message["type"] == "websocket.disconnect":
             return

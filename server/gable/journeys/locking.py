@@ -4,12 +4,28 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select, union
+from sqlalchemy import bindparam, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.errors import UnauthorizedError
 from gable.journeys.models import Journey
 from gable.users.models import User
+
+# Every sync runs these statements, and building one costs about as much as running it.
+IS_LISTED_USER = User.id.in_(bindparam("user_ids", expanding=True))
+SELECT_JOURNEY_IDS = union(
+    select(User.id, User.journey_id).where(IS_LISTED_USER),
+    select(User.id, User.journey_id).where(
+        User.journey_id.in_(select(User.journey_id).where(IS_LISTED_USER))
+    ),
+)
+LOCK_USERS = (
+    select(User)
+    .where(IS_LISTED_USER)
+    .order_by(User.id)
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True)
@@ -30,12 +46,8 @@ async def find_journey_ids(
     session: AsyncSession, user_ids: Sequence[UUID]
 ) -> dict[UUID, UUID | None]:
     """Map each of `user_ids`, and each of their partners, to a journey id."""
-    journey_ids = select(User.journey_id).where(User.id.in_(user_ids))
-    statement = union(
-        select(User.id, User.journey_id).where(User.id.in_(user_ids)),
-        select(User.id, User.journey_id).where(User.journey_id.in_(journey_ids)),
-    )
-    return {row.id: row.journey_id for row in await session.execute(statement)}
+    result = await session.execute(SELECT_JOURNEY_IDS, {"user_ids": list(user_ids)})
+    return {row.id: row.journey_id for row in result}
 
 
 async def lock_users(session: AsyncSession, *, user_ids: Sequence[UUID]) -> list[User]:
@@ -46,14 +58,7 @@ async def lock_users(session: AsyncSession, *, user_ids: Sequence[UUID]) -> list
     """
     while True:
         journey_ids = await find_journey_ids(session, user_ids)
-        result = await session.scalars(
-            select(User)
-            .where(User.id.in_(journey_ids))
-            .order_by(User.id)
-            .with_for_update()
-            .execution_options(populate_existing=True)
-        )
-        users = list(result)
+        users = list(await session.scalars(LOCK_USERS, {"user_ids": list(journey_ids)}))
         if {user.id: user.journey_id for user in users} == journey_ids:
             return users
         await session.commit()

@@ -1,6 +1,7 @@
 """A cursor is `journeyId:revision`. A row id or a timestamp would miss out-of-order commits."""
 
 import re
+from uuid import UUID
 
 from sqlalchemy import update
 
@@ -14,11 +15,16 @@ def format_cursor(journey: Journey) -> str:
     return f"{journey.id}:{journey.revision}"
 
 
+def read_cursor_revision(cursor: str | None, journey_id: UUID | None) -> int | None:
+    match = re.fullmatch(f"{journey_id}:([0-9]+)", cursor or "")
+    return int(match[1]) if match else None
+
+
 def parse_cursor(cursor: str | None, journey: Journey) -> int | None:
     """Return the cursor's revision, or None when the phone needs a snapshot."""
-    match = re.fullmatch(f"{journey.id}:([0-9]+)", cursor or "")
-    if match and journey.min_cursor_revision <= int(match[1]) <= journey.revision:
-        return int(match[1])
+    revision = read_cursor_revision(cursor, journey.id)
+    if revision is not None and journey.min_cursor_revision <= revision <= journey.revision:
+        return revision
     return None
 
 

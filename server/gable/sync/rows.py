@@ -4,13 +4,24 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, func, insert, select, true, tuple_
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Select,
+    delete,
+    func,
+    insert,
+    select,
+    true,
+    tuple_,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.sync.entities import Entity, Row
 
 
-def match_owner(entity: Entity, owner_id: UUID) -> ColumnElement[bool]:
+def match_owner(entity: Entity, owner_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
+    """Every query of a synced table is scoped by this condition."""
     return entity.table.c[entity.owner_column] == owner_id
 
 
@@ -22,15 +33,14 @@ def match_keys(entity: Entity, keys: Collection[str]) -> ColumnElement[bool]:
     return tuple_(*columns).in_(key_values)
 
 
-def select_rows(entity: Entity, owner_id: UUID) -> Select[*tuple[Any, ...]]:
-    """Every read of a synced table starts here, scoped to its owner."""
+def select_rows(entity: Entity, owner_id: UUID | BindParameter[UUID]) -> Select[*tuple[Any, ...]]:
     return select(entity.table).where(match_owner(entity, owner_id))
 
 
 async def load_rows(
-    session: AsyncSession, entity: Entity, statement: Select[*tuple[Any, ...]]
+    session: AsyncSession, entity: Entity, statement: Select[*tuple[Any, ...]], **parameters: object
 ) -> dict[str, Row]:
-    rows = (dict(mapping) for mapping in (await session.execute(statement)).mappings())
+    rows = (dict(mapping) for mapping in (await session.execute(statement, parameters)).mappings())
     return {entity.format_key(row): row for row in rows}
 
 

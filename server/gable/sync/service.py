@@ -11,7 +11,7 @@ from gable.errors import ApiError
 from gable.journeys.locking import LockedJourney, lock_journey
 from gable.journeys.schemas import JourneySummary
 from gable.sync.batch import EditBatch
-from gable.sync.changes import list_changes, refresh_updated_properties
+from gable.sync.changes import find_unchanged_journey, list_changes, refresh_updated_properties
 from gable.sync.cursors import format_cursor, parse_cursor
 from gable.sync.edits import Edit, convert_to_epoch_ms, create_edit
 from gable.sync.models import AppliedMutation
@@ -22,6 +22,24 @@ MUTATION_ID_RETENTION = timedelta(days=90)
 
 
 async def sync_journey(session: AsyncSession, *, user: User, request: SyncRequest) -> SyncResponse:
+    # The commonest call: a phone hears the event of its own edit, and has nothing to fetch.
+    if request.cursor and not request.mutations:
+        journey = await find_unchanged_journey(session, user=user, cursor=request.cursor)
+        if journey is not None:
+            return SyncResponse(
+                cursor=request.cursor,
+                server_time=get_current_time(),
+                is_snapshot=False,
+                journey=journey,
+                changes=[],
+                rejections=[],
+            )
+    return await exchange_changes(session, user=user, request=request)
+
+
+async def exchange_changes(
+    session: AsyncSession, *, user: User, request: SyncRequest
+) -> SyncResponse:
     locked = await lock_journey(session, user=user)
     cursor_revision = parse_cursor(request.cursor, locked.journey)
     rejections = await apply_mutations(session, request.mutations, user=user, journey=locked)

@@ -69,7 +69,7 @@ async def test_any_mutation_is_applied_or_rejected(buyer, property_id, edits):
 
 @settings(use_fixed_examples, max_examples=100)
 @given(
-    frame_type=st.sampled_from(sorted(FRAME_HANDLERS.keys() - {"ping"})) | texts,
+    frame_type=st.sampled_from(sorted(FRAME_HANDLERS)) | texts,
     data=st.dictionaries(
         st.sampled_from(["id", "threadId", "text", "documentId", "sequence"]), json_values
     ),
