@@ -11,6 +11,8 @@ from gable.regions.types import Region
 Key = TypeVar("Key")
 PatternTable = dict[Key, re.Pattern[str]]
 
+MIN_SITUATION_WORD_COUNT = 9
+
 INTENTS = read_toml(ASK_DIRECTORY / "intents.toml")
 
 
@@ -28,6 +30,8 @@ def find_key(table: PatternTable[Key], text: str) -> Key | None:
 
 GENERAL_QUESTION_PATTERN = compile_alternatives(INTENTS["general_questions"])
 ADVICE_REQUEST_PATTERN = compile_alternatives(INTENTS["advice_requests"])
+QUESTION_OPENER_PATTERN = compile_alternatives(INTENTS["question_openers"])
+DEFINITION_REQUEST_PATTERN = compile_alternatives(INTENTS["definition_requests"])
 OWN_CASE_PATTERN = compile_alternatives(INTENTS["own_cases"])
 VERDICT_REQUEST_PATTERN = compile_alternatives(INTENTS["verdict_requests"])
 PROFESSIONAL_PATTERNS: PatternTable[ProfessionalKind] = compile_table(INTENTS["professionals"])
@@ -37,7 +41,17 @@ FALLBACK_PROFESSIONAL_PATTERNS: PatternTable[ProfessionalKind] = compile_table(
 REGION_PATTERNS: PatternTable[Region] = compile_table(INTENTS["regions"])
 
 
+def describes_situation(text: str) -> bool:
+    return (
+        len(text.split()) >= MIN_SITUATION_WORD_COUNT
+        and not QUESTION_OPENER_PATTERN.match(text)
+        and not DEFINITION_REQUEST_PATTERN.search(text)
+    )
+
+
 def asks_for_personal_advice(text: str) -> bool:
+    if describes_situation(text):
+        return True
     text = GENERAL_QUESTION_PATTERN.sub("", text)
     asks_for_verdict = OWN_CASE_PATTERN.search(text) and VERDICT_REQUEST_PATTERN.search(text)
     return bool(asks_for_verdict or ADVICE_REQUEST_PATTERN.search(text))
