@@ -1,22 +1,29 @@
 """`/ws?token=…`: one socket per device. It holds no database connection while idle."""
 
 import asyncio
+import logging
+import random
 from contextlib import suppress
 from time import monotonic
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from starlette.websockets import WebSocketDisconnected, WebSocketState
+from uvicorn.protocols.utils import ClientDisconnected
 
 from gable.auth.models import AuthSession
 from gable.auth.sessions import SESSION_REVOKED_EVENT, authenticate_token
 from gable.context import AppContext
 from gable.dependencies import Context
+from gable.error_handlers import TRANSIENT_ERRORS
 from gable.errors import UnauthorizedError
 from gable.events.broker import Subscription
 from gable.events.handlers import handle_frame
 
+logger = logging.getLogger(__name__)
+
 CLOSE_CODE_UNAUTHORIZED = 4401
 TOKEN_CHECK_INTERVAL_SECONDS = 60
+DISCONNECTION_ERRORS = (WebSocketDisconnect, WebSocketDisconnected, ClientDisconnected)
 
 router = APIRouter()
 
@@ -30,7 +37,7 @@ async def forward_events(
     websocket: WebSocket, subscription: Subscription, auth_session: AuthSession
 ) -> None:
     """Closing the socket here ends `receive_frames`, without interrupting a running handler."""
-    with suppress(WebSocketDisconnect, WebSocketDisconnected):
+    with suppress(*DISCONNECTION_ERRORS):
         while event := await subscription.get_event():
             if event.type != SESSION_REVOKED_EVENT:
                 await websocket.send_json({"type": event.type, "data": event.data})
@@ -41,7 +48,8 @@ async def forward_events(
 
 
 async def receive_frames(websocket: WebSocket, context: AppContext, token: str) -> None:
-    next_check_time = monotonic() + TOKEN_CHECK_INTERVAL_SECONDS
+    # The jitter spreads the checks of sockets that reconnected together.
+    next_check_time = monotonic() + random.uniform(0, TOKEN_CHECK_INTERVAL_SECONDS)
     while True:
         try:
             async with asyncio.timeout(next_check_time - monotonic()):
@@ -72,13 +80,21 @@ async def serve_socket(websocket: WebSocket, context: AppContext, token: str) ->
             forwarder.cancel()
 
 
+async def close_socket(websocket: WebSocket, code: int) -> None:
+    with suppress(*DISCONNECTION_ERRORS):
+        # A close code reaches the client only on an accepted socket.
+        if websocket.application_state is WebSocketState.CONNECTING:
+            await websocket.accept()
+        await websocket.close(code)
+
+
 @router.websocket("/ws")
 async def open_socket(websocket: WebSocket, context: Context, token: str = "") -> None:
-    with suppress(WebSocketDisconnect, WebSocketDisconnected):
-        try:
+    try:
+        with suppress(*DISCONNECTION_ERRORS):
             await serve_socket(websocket, context, token)
-        except UnauthorizedError:
-            # A close code reaches the client only on an accepted socket.
-            if websocket.application_state is WebSocketState.CONNECTING:
-                await websocket.accept()
-            await websocket.close(CLOSE_CODE_UNAUTHORIZED)
+    except UnauthorizedError:
+        await close_socket(websocket, CLOSE_CODE_UNAUTHORIZED)
+    except TRANSIENT_ERRORS as error:
+        logger.error("Closing a socket after %r", error)
+        await close_socket(websocket, status.WS_1013_TRY_AGAIN_LATER)

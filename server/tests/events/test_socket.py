@@ -2,6 +2,8 @@ from contextlib import suppress
 
 import pytest
 
+from benchmarks.harness import find_free_port
+from gable.database import create_database_engine
 from gable.events.broker import MAX_QUEUED_EVENT_COUNT, Event, InProcessEventBroker
 from gable.events.publishing import publish_event
 
@@ -19,6 +21,14 @@ async def test_invalid_token_closes_with_4401(open_socket, token):
     socket = await open_socket(token)
 
     assert await socket.wait_for_close_code() == 4401
+
+
+async def test_unreachable_database_closes_with_1013(buyer, context, open_socket):
+    context.engine = create_database_engine(f"mysql://root@127.0.0.1:{find_free_port()}/gable")
+
+    socket = await open_socket(buyer.token)
+
+    assert await socket.wait_for_close_code() == 1013
 
 
 async def test_sign_out_closes_only_that_devices_socket(buyer, create_client, open_socket):
