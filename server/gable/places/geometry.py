@@ -1,7 +1,7 @@
 import math
 from dataclasses import dataclass
 
-EARTH_RADIUS_METRES = 6_370_986  # The radius that MySQL's ST_Distance_Sphere uses.
+EARTH_RADIUS_METRES = 6_371_000
 
 
 @dataclass(frozen=True, slots=True)

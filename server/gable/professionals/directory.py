@@ -1,12 +1,24 @@
 """Searches listed profiles. The origin of a search is a query parameter only, never stored."""
 
+import math
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, Select, and_, case, cast, func, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Select,
+    SQLColumnExpression,
+    and_,
+    cast,
+    func,
+    or_,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.errors import NotFoundError
-from gable.places.geometry import Point, calculate_bounding_box
+from gable.places.geometry import EARTH_RADIUS_METRES, Point, calculate_bounding_box
 from gable.places.resolver import resolve_place, suggest_towns
 from gable.professionals.models import ProfessionalProfile
 from gable.professionals.schemas import DirectoryEntry, DirectoryPage, DirectorySearch, PlaceMatch
@@ -16,6 +28,11 @@ PAGE_SIZE = 20
 
 # Selects (user_id, sort_key).
 CandidateQuery = Select[UUID, int]
+
+# DISTINCT makes this a derived table that uses its index; as a plain NOT IN, MySQL scans `users`.
+IDS_PENDING_DELETION = select(
+    select(User.id).where(User.deletion_requested_at.is_not(None)).distinct().subquery()
+)
 
 
 async def get_listed_profile(session: AsyncSession, *, user_id: UUID) -> ProfessionalProfile:
@@ -33,11 +50,10 @@ async def search_directory(
         return await search_near(session, origin=origin, search=search)
     if search.place:
         return await search_near_place(session, user=user, search=search)
-    is_in_region = ProfessionalProfile.user_id.in_(
-        select(User.id).where(User.region == user.region)
-    )
-    verified_first = case((ProfessionalProfile.verified, 0), else_=1)
-    candidates = select_candidates(search, verified_first).where(is_in_region)
+    # A scalar subquery, not a join, so that the rank index drives and stops after one page.
+    region = select(User.region).where(User.id == ProfessionalProfile.user_id).scalar_subquery()
+    candidates = select_candidates(search, ProfessionalProfile.listing_rank)
+    candidates = candidates.where(region == user.region)
     return await load_page(session, candidates=candidates, is_sorted_by_distance=False)
 
 
@@ -56,28 +72,40 @@ async def search_near_place(
 async def search_near(
     session: AsyncSession, *, origin: Point, search: DirectorySearch
 ) -> DirectoryPage:
-    lat, lng = ProfessionalProfile.lat, ProfessionalProfile.lng
-    # Whole metres, so that the cursor compares exactly.
-    distance = cast(
-        func.ST_Distance_Sphere(func.POINT(lng, lat), func.POINT(origin.lng, origin.lat)), Integer
-    )
+    distance = build_distance_expression(origin)
     candidates = select_candidates(search, distance)
     if search.radius_metres:
         south_west, north_east = calculate_bounding_box(origin, search.radius_metres)
         candidates = candidates.where(
-            lat.between(south_west.lat, north_east.lat),
-            lng.between(south_west.lng, north_east.lng),
+            ProfessionalProfile.lat.between(south_west.lat, north_east.lat),
+            ProfessionalProfile.lng.between(south_west.lng, north_east.lng),
             distance <= search.radius_metres,
         )
     return await load_page(session, candidates=candidates, is_sorted_by_distance=True)
 
 
-def select_candidates(search: DirectorySearch, sort_key: ColumnElement[int]) -> CandidateQuery:
+def build_distance_expression(origin: Point) -> ColumnElement[int]:
+    """The spherical law of cosines, in whole metres so that a cursor compares exactly.
+
+    On MySQL, ST_Distance_Sphere is too slow to rank thousands of rows.
+    """
+    lat, origin_lat = func.radians(ProfessionalProfile.lat), math.radians(origin.lat)
+    lng_cosine = func.cos(func.radians(ProfessionalProfile.lng - origin.lng))
+    cosine = (
+        func.sin(lat) * math.sin(origin_lat) + func.cos(lat) * math.cos(origin_lat) * lng_cosine
+    )
+    # Rounding can put `cosine` outside the domain of ACOS.
+    return cast(func.acos(func.greatest(-1, func.least(1, cosine))) * EARTH_RADIUS_METRES, Integer)
+
+
+def select_candidates(
+    search: DirectorySearch, sort_key: SQLColumnExpression[Any]
+) -> CandidateQuery:
     user_id = ProfessionalProfile.user_id
-    statement = select(user_id, sort_key.label("sort_key")).where(
+    statement: CandidateQuery = select(user_id, sort_key.label("sort_key")).where(
         ProfessionalProfile.kind == search.kind,
         ProfessionalProfile.is_complete,
-        user_id.not_in(select(User.id).where(User.deletion_requested_at.is_not(None))),
+        user_id.not_in(IDS_PENDING_DELETION),
     )
     if search.cursor:
         last_key, last_id = search.cursor.split(":")

@@ -1,7 +1,7 @@
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, String, Text
+from sqlalchemy import Computed, ForeignKey, Index, String, Text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from gable.database import TABLE_OPTIONS, Base
@@ -21,10 +21,9 @@ class ProfessionalProfile(Base):
 
     __tablename__ = "professional_profiles"
     __table_args__ = (
-        # Covers the directory's ranking queries, which then read only one page of rows.
-        Index(
-            "ix_professional_profiles_directory", "kind", "is_complete", "lat", "lng", "verified"
-        ),
+        # The directory ranks from these indexes alone, then reads one page of rows.
+        Index("ix_professional_profiles_position", "kind", "is_complete", "lat", "lng"),
+        Index("ix_professional_profiles_rank", "kind", "is_complete", "listing_rank"),
         TABLE_OPTIONS,
     )
 
@@ -41,6 +40,8 @@ class ProfessionalProfile(Base):
     regulator_number: Mapped[str] = mapped_column(String(MAX_REGULATOR_NUMBER_LENGTH))
     is_complete: Mapped[bool]
     verified: Mapped[bool] = mapped_column(default=False)
+    # Sorts verified profiles first in an ascending index.
+    listing_rank: Mapped[int | None] = mapped_column(Computed("1 - verified", persisted=True))
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
 

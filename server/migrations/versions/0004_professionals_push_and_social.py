@@ -45,6 +45,9 @@ def upgrade() -> None:
         sa.Column("regulator_number", sa.String(length=40), nullable=False),
         sa.Column("is_complete", sa.Boolean(), nullable=False),
         sa.Column("verified", sa.Boolean(), nullable=False),
+        sa.Column(
+            "listing_rank", sa.Integer(), sa.Computed("1 - verified", persisted=True), nullable=True
+        ),
         sa.ForeignKeyConstraint(
             ["user_id"],
             ["users.id"],
@@ -56,9 +59,15 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(
-        "ix_professional_profiles_directory",
+        "ix_professional_profiles_position",
         "professional_profiles",
-        ["kind", "is_complete", "lat", "lng", "verified"],
+        ["kind", "is_complete", "lat", "lng"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_professional_profiles_rank",
+        "professional_profiles",
+        ["kind", "is_complete", "listing_rank"],
         unique=False,
     )
     op.create_table(

@@ -1,10 +1,12 @@
 import logging
+from uuid import UUID
 
 import pytest
 from sqlalchemy import update
 
 from gable.clock import get_current_time
 from gable.professionals import directory
+from gable.professionals.models import ProfessionalProfile
 from gable.users.models import User
 from tests.professionals.factories import save_profile
 from tests.support import record_queries
@@ -85,6 +87,17 @@ async def test_lists_own_region_without_an_origin(buyer, add_professional):
     page = await search(buyer)
 
     assert (get_names(page), page["items"][0]["distanceMetres"]) == (["Hannah"], None)
+
+
+async def test_lists_verified_first_without_an_origin(buyer, add_professional, context):
+    profiles = [await add_professional(name) for name in "ABC"]
+    last_id = max(profile["id"] for profile in profiles)
+    async with context.begin_transaction() as session:
+        await session.execute(
+            update(ProfessionalProfile).filter_by(user_id=UUID(last_id)).values(verified=True)
+        )
+
+    assert (await search(buyer))["items"][0]["id"] == last_id
 
 
 @pytest.mark.parametrize("criteria", [{}, {"position": STOCKPORT}])

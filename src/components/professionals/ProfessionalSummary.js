@@ -28,9 +28,9 @@ export function ProfessionalSummary({ professional }) {
   return (
     <>
       <HeroCard>
-        <Row gap="lg">
+        <Row gap="lg" wrap>
           <Avatar name={displayName} size="large" />
-          <Column fill gap="xs">
+          <Column gap="xs" style={styles.identity}>
             <Text role="heading" variant="title2" color="white">
               {displayName}
             </Text>
@@ -70,5 +70,6 @@ export function ProfessionalSummary({ professional }) {
 }
 
 const styles = StyleSheet.create({
+  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 180, minWidth: 0 },
   badge: { marginTop: SPACING.xs },
 });

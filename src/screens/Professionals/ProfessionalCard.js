@@ -57,5 +57,5 @@ export const ProfessionalCard = memo(function ProfessionalCard({ professional, i
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   name: { flexShrink: 1 },
-  fee: { flex: 1 },
+  fee: { flex: 1, minWidth: 0 },
 });
