@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import JSON, URL, Dialect, Double, MetaData, Numeric, String, Uuid, make_url
 from sqlalchemy.dialects.mysql import DATETIME
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.ext.compiler import compiles
 from sqlalchemy.orm import DeclarativeBase
 from sqlalchemy.types import TypeDecorator
 
@@ -28,6 +29,12 @@ class UtcDateTime(TypeDecorator[datetime]):
 
     def process_result_value(self, value: datetime | None, dialect: Dialect) -> datetime | None:
         return None if value is None else value.replace(tzinfo=UTC)
+
+
+@compiles(Uuid, "mysql")
+def compile_uuid(*arguments: object, **options: object) -> str:
+    """Applies to migrations too. Ids sort and index far more slowly in the table's collation."""
+    return "CHAR(32) CHARACTER SET ascii COLLATE ascii_bin"
 
 
 def create_exact_string(length: int) -> String:

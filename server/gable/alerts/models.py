@@ -19,11 +19,11 @@ class Alert(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     area: Mapped[str] = mapped_column(String(MAX_AREA_LABEL_LENGTH))
     area_key: Mapped[str] = mapped_column(create_exact_string(MAX_AREA_LABEL_LENGTH))
-    currency: Mapped[Currency] = mapped_column(String(3))
+    currency: Mapped[Currency] = mapped_column(create_exact_string(3))
     min_price: Mapped[Decimal | None]
     max_price: Mapped[Decimal | None]
     min_beds: Mapped[int | None] = mapped_column(SmallInteger)
-    type: Mapped[PropertyType | None] = mapped_column(String(16))
+    type: Mapped[PropertyType | None] = mapped_column(create_exact_string(16))
     active: Mapped[bool]
     last_run_at: Mapped[datetime]
     # A timestamp alone would miss an import that commits during a run.

@@ -64,7 +64,7 @@ class Property(OptionalFactColumns, Base):
     is_listed: Mapped[bool] = mapped_column(server_default=false())
     town: Mapped[str | None] = mapped_column(String(MAX_AREA_LENGTH))
     agent_name: Mapped[str | None] = mapped_column(String(MAX_AGENT_NAME_LENGTH))
-    currency: Mapped[Currency | None] = mapped_column(String(3))
+    currency: Mapped[Currency | None] = mapped_column(create_exact_string(3))
     area_key: Mapped[str | None] = mapped_column(create_exact_string(MAX_AREA_LENGTH))
     # Equal to `area_key` for a listing without a town.
     town_key: Mapped[str | None] = mapped_column(create_exact_string(MAX_AREA_LENGTH))
@@ -91,7 +91,7 @@ class AreaAlias(Base):
     alias_key: Mapped[str] = mapped_column(
         create_exact_string(MAX_AREA_LABEL_LENGTH), primary_key=True
     )
-    currency: Mapped[Currency] = mapped_column(String(3), primary_key=True)
+    currency: Mapped[Currency] = mapped_column(create_exact_string(3), primary_key=True)
     town_key: Mapped[str] = mapped_column(create_exact_string(MAX_AREA_LENGTH), primary_key=True)
     label: Mapped[str] = mapped_column(String(MAX_AREA_LABEL_LENGTH))
     # False for an area's bare name, which is suggested only together with its town.

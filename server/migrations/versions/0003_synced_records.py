@@ -1,87 +1,14 @@
-"""Accounts, journeys and synced records."""
+"""The records that phones sync."""
 
 import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import mysql
 
-revision = "0001"
-down_revision = None
+revision = "0003"
+down_revision = "0002"
 
 
 def upgrade() -> None:
-    op.create_table(
-        "journeys",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("revision", sa.BigInteger(), nullable=False),
-        sa.PrimaryKeyConstraint("id"),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_unicode_520_ci",
-    )
-    op.create_table(
-        "properties",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("source", sa.String(length=8), nullable=False),
-        sa.Column("external_id", sa.String(length=100, collation="utf8mb4_bin"), nullable=True),
-        sa.Column("address", sa.String(length=200), nullable=False),
-        sa.Column("price", sa.Numeric(precision=12, scale=2), nullable=False),
-        sa.Column("region", sa.String(length=32), nullable=False),
-        sa.Column("photo_urls", sa.JSON(none_as_null=True), nullable=True),
-        sa.Column("lat", sa.Double(), nullable=True),
-        sa.Column("lng", sa.Double(), nullable=True),
-        sa.Column("listed_at", mysql.DATETIME(fsp=6), nullable=True),
-        sa.Column(
-            "updated_at",
-            mysql.DATETIME(fsp=6),
-            server_default=sa.text("CURRENT_TIMESTAMP(6) ON UPDATE CURRENT_TIMESTAMP(6)"),
-            nullable=False,
-        ),
-        sa.Column("area", sa.String(length=100), nullable=True),
-        sa.Column("bedrooms", sa.SmallInteger(), nullable=True),
-        sa.Column("bathrooms", sa.SmallInteger(), nullable=True),
-        sa.Column("type", sa.String(length=16), nullable=True),
-        sa.Column("floor_area_sqm", sa.Numeric(precision=8, scale=2), nullable=True),
-        sa.Column("tenure", sa.String(length=24), nullable=True),
-        sa.Column("lease_years", sa.SmallInteger(), nullable=True),
-        sa.Column("service_charge", sa.Numeric(precision=12, scale=2), nullable=True),
-        sa.Column("ground_rent", sa.Numeric(precision=12, scale=2), nullable=True),
-        sa.Column("council_tax", sa.Numeric(precision=12, scale=2), nullable=True),
-        sa.Column("energy_rating", sa.String(length=2), nullable=True),
-        sa.Column("is_new_build", sa.Boolean(), nullable=True),
-        sa.Column("features", sa.JSON(none_as_null=True), nullable=True),
-        sa.Column("listing_url", sa.String(length=2000), nullable=True),
-        sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint("external_id", name=op.f("uq_properties_external_id")),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_unicode_520_ci",
-    )
-    op.create_table(
-        "rate_limit_counters",
-        sa.Column("key_hash", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
-        sa.Column("attempt_count", sa.Integer(), nullable=False),
-        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.PrimaryKeyConstraint("key_hash"),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_unicode_520_ci",
-    )
-    op.create_index(
-        op.f("ix_rate_limit_counters_expires_at"),
-        "rate_limit_counters",
-        ["expires_at"],
-        unique=False,
-    )
-    op.create_table(
-        "sign_in_codes",
-        sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=False),
-        sa.Column("code_hash", sa.String(length=128), nullable=False),
-        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
-        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.PrimaryKeyConstraint("email"),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_unicode_520_ci",
-    )
-    op.create_index(
-        op.f("ix_sign_in_codes_expires_at"), "sign_in_codes", ["expires_at"], unique=False
-    )
     op.create_table(
         "journey_properties",
         sa.Column("journey_id", sa.Uuid(native_uuid=False), nullable=False),
@@ -144,28 +71,6 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_table(
-        "users",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=False),
-        sa.Column("display_name", sa.String(length=80), nullable=True),
-        sa.Column("role", sa.String(length=16), nullable=True),
-        sa.Column("buyer_type", sa.String(length=16), nullable=True),
-        sa.Column("region", sa.String(length=32), nullable=True),
-        sa.Column("first_purchase", sa.Boolean(), nullable=True),
-        sa.Column("journey_id", sa.Uuid(native_uuid=False), nullable=True),
-        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.Column("deletion_requested_at", mysql.DATETIME(fsp=6), nullable=True),
-        sa.ForeignKeyConstraint(["journey_id"], ["journeys.id"], name=op.f("fk_users_journey_id")),
-        sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_unicode_520_ci",
-    )
-    op.create_index(
-        op.f("ix_users_deletion_requested_at"), "users", ["deletion_requested_at"], unique=False
-    )
-    op.create_index(op.f("ix_users_journey_id"), "users", ["journey_id"], unique=False)
-    op.create_table(
         "applied_mutations",
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("id", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
@@ -180,22 +85,6 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_applied_mutations_expires_at"), "applied_mutations", ["expires_at"], unique=False
     )
-    op.create_table(
-        "auth_sessions",
-        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id"),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_unicode_520_ci",
-    )
-    op.create_index(
-        op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False
-    )
-    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
         "budget_scenarios",
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
@@ -279,21 +168,6 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_table(
-        "link_codes",
-        sa.Column("code", sa.String(length=6, collation="utf8mb4_bin"), nullable=False),
-        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
-        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.Column("is_used", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_link_codes_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("code"),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_unicode_520_ci",
-    )
-    op.create_index(op.f("ix_link_codes_expires_at"), "link_codes", ["expires_at"], unique=False)
-    op.create_index(op.f("ix_link_codes_user_id"), "link_codes", ["user_id"], unique=False)
-    op.create_table(
         "photos",
         sa.Column("journey_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
@@ -375,14 +249,14 @@ def upgrade() -> None:
         sa.Column("area", sa.String(length=100), nullable=True),
         sa.Column("bedrooms", sa.SmallInteger(), nullable=True),
         sa.Column("bathrooms", sa.SmallInteger(), nullable=True),
-        sa.Column("type", sa.String(length=16), nullable=True),
+        sa.Column("type", sa.String(length=16, collation="utf8mb4_bin"), nullable=True),
         sa.Column("floor_area_sqm", sa.Numeric(precision=8, scale=2), nullable=True),
         sa.Column("tenure", sa.String(length=24), nullable=True),
         sa.Column("lease_years", sa.SmallInteger(), nullable=True),
         sa.Column("service_charge", sa.Numeric(precision=12, scale=2), nullable=True),
         sa.Column("ground_rent", sa.Numeric(precision=12, scale=2), nullable=True),
         sa.Column("council_tax", sa.Numeric(precision=12, scale=2), nullable=True),
-        sa.Column("energy_rating", sa.String(length=2), nullable=True),
+        sa.Column("energy_rating", sa.String(length=2, collation="utf8mb4_bin"), nullable=True),
         sa.Column("is_new_build", sa.Boolean(), nullable=True),
         sa.Column("features", sa.JSON(none_as_null=True), nullable=True),
         sa.Column("listing_url", sa.String(length=2000), nullable=True),
