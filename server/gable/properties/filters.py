@@ -14,27 +14,28 @@ Criterion = SQLColumnExpression[Any]
 def create_filter_conditions(
     *,
     currency: Criterion,
-    area_key: Criterion,
+    area_key: Criterion | None,
     min_price: Criterion,
     max_price: Criterion,
     min_beds: Criterion,
     property_type: Criterion,
 ) -> list[ColumnElement[bool]]:
     """Browse passes literals and the alerts job passes columns. A NULL criterion matches all."""
-    return [
+    conditions = [
         Property.is_listed == true(),
         Property.currency == currency,
-        or_(
-            area_key.is_(None),
-            Property.town_key == area_key,
-            Property.area_key == area_key,
-            Property.area_key + " " + Property.town_key == area_key,
-        ),
         or_(min_price.is_(None), Property.price >= min_price),
         or_(max_price.is_(None), Property.price <= max_price),
         or_(min_beds.is_(None), Property.bedrooms >= min_beds),
         or_(property_type.is_(None), Property.type == property_type),
     ]
+    # MySQL reads every column that a statement names, even in a branch that is constant. Naming
+    # `town_key` would stop the indexes without that column from covering the search.
+    if area_key is not None:
+        area_with_town = Property.area_key + " " + Property.town_key
+        names = (Property.town_key, Property.area_key, area_with_town)
+        conditions.append(or_(*(name == area_key for name in names)))
+    return conditions
 
 
 def validate_price_range(min_price: Decimal | None, max_price: Decimal | None) -> None:

@@ -30,7 +30,7 @@ def select_matching_ids(
     statement = select(Property.id).where(
         *create_filter_conditions(
             currency=literal(currency),
-            area_key=literal(create_area_key(query.area) if query.area else None, String),
+            area_key=literal(create_area_key(query.area)) if query.area else None,
             min_price=literal(query.min_price, Numeric),
             max_price=literal(query.max_price, Numeric),
             min_beds=literal(query.beds, Integer),
