@@ -3,8 +3,8 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from gable.push.factory import create_push_gateway
 from gable.push.gateway import NewNotification, PushGateway
+from gable.push.stored_gateway import StoredPushGateway
 
 
 class FakePushGateway(PushGateway):
@@ -32,4 +32,4 @@ class FakePushGateway(PushGateway):
 
 def create_dev_push_gateway() -> PushGateway:
     """The production gateway needs no vendor, so the dev server delivers to the app for real."""
-    return create_push_gateway()
+    return StoredPushGateway()

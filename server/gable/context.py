@@ -34,13 +34,14 @@ class AppContext:
         session = AsyncSession(
             self.engine, expire_on_commit=False, info={EVENT_BROKER: self.event_broker}
         )
-        try:
-            async with session:
+        async with session:
+            try:
                 yield session
-                await session.commit()
-        except BaseException:
-            await run_callbacks(session, AFTER_ROLLBACK)
-            raise
+            except BaseException:
+                await run_callbacks(session, AFTER_ROLLBACK)
+                raise
+            # A commit that raises may still have been applied, so it runs neither kind of callback.
+            await session.commit()
         await run_callbacks(session, AFTER_COMMIT)
 
     async def close(self) -> None:

@@ -13,6 +13,7 @@ from gable.account.jobs import purge_due_accounts
 from gable.alerts.jobs import run_due_alerts
 from gable.cleanup import delete_expired_rows
 from gable.context import AppContext
+from gable.files.jobs import resolve_pending_files
 from gable.photos.jobs import remove_deleted_photo_files
 from gable.push.jobs import delete_old_notifications
 
@@ -23,6 +24,7 @@ JOBS: Sequence[Job] = (
     delete_old_notifications,
     purge_due_accounts,
     remove_deleted_photo_files,
+    resolve_pending_files,
     run_due_alerts,
 )
 

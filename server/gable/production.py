@@ -8,14 +8,14 @@ from gable.context import AppContext, create_context
 from gable.logs import configure_logging
 from gable.mail import SmtpMailer
 from gable.main import create_app
-from gable.push.factory import create_push_gateway
+from gable.push.stored_gateway import StoredPushGateway
 
 
 def create_production_context(settings: Settings) -> AppContext:
     return create_context(
         settings,
         mailer=SmtpMailer(settings),
-        push_gateway=create_push_gateway(),
+        push_gateway=StoredPushGateway(),
         answer_engine=create_answer_engine(),
     )
 

@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 
 from benchmarks.device import build_mutation
 from gable.clock import get_current_time
+from gable.files.service import save_file
 from gable.properties.models import Property
 from gable.sync.service import write_record
 from gable.users.models import User
@@ -53,10 +54,12 @@ async def create_photo(context, client, property_id):
     photo_id = str(uuid4())
     server_values = {
         "property_id": UUID(property_id),
-        "storage_path": await context.storage.save(BytesIO(b"photo")),
         "created_at": get_current_time(),
     }
     async with context.begin_transaction() as session:
+        server_values["storage_path"] = await save_file(
+            session, storage=context.storage, source=BytesIO(b"photo")
+        )
         user = await session.get_one(User, client.user.id)
         await write_record(
             session, user=user, entity="photo", key=photo_id, server_values=server_values

@@ -4,6 +4,7 @@ import asyncio
 import json
 import socket
 from contextlib import asynccontextmanager, contextmanager
+from unittest.mock import AsyncMock, patch
 
 import uvicorn
 from httpx2 import ASGITransport, AsyncClient
@@ -95,6 +96,11 @@ def record_queries(engine):
         yield statements
     finally:
         event.remove(engine.sync_engine, "before_cursor_execute", record_statement)
+
+
+def skip_transaction_callbacks():
+    """In this block a transaction ends as if its process were killed just afterwards."""
+    return patch("gable.context.run_callbacks", AsyncMock())
 
 
 def list_stored_files(context):

@@ -12,6 +12,7 @@ from gable.clock import get_current_time
 from gable.context import AppContext
 from gable.documents.files import EXTENSIONS_BY_MIME_TYPE
 from gable.documents.models import Document
+from gable.files.service import save_file
 from gable.threads.access import lock_thread
 from gable.threads.messages import append_message
 from gable.threads.schemas import MessageInput
@@ -126,7 +127,7 @@ async def create_document(
         name=sample.name,
         mime_type=mime_type,
         size_bytes=len(file.getvalue()),
-        storage_path=await context.storage.save(file),
+        storage_path=await save_file(session, storage=context.storage, source=file),
         is_shared_with_partner=sample.is_shared,
         uploaded_by=uploader.id,
         created_at=get_current_time() - timedelta(days=sample.age_days),

@@ -1,5 +1,4 @@
 from collections import defaultdict
-from functools import partial
 from uuid import UUID
 
 from sqlalchemy import select
@@ -15,10 +14,10 @@ from gable.documents.events import publish_document_change
 from gable.documents.files import normalize_name
 from gable.documents.models import Document
 from gable.documents.schemas import DocumentEntry, DocumentList, DocumentUpdate
+from gable.files.service import release_files
 from gable.journeys.locking import lock_users
 from gable.storage import FileStorage
 from gable.threads.models import Message, Thread
-from gable.transactions import run_after_commit
 from gable.users.models import User
 
 
@@ -79,4 +78,4 @@ async def delete_document(
     document = await get_owned_document(session, user=user, document_id=document_id)
     await publish_document_change(session, document=document, owner=user)
     await session.delete(document)
-    run_after_commit(session, partial(storage.delete, document.storage_path))
+    await release_files(session, storage=storage, storage_paths=[document.storage_path])

@@ -1,13 +1,12 @@
 import logging
 from collections.abc import Sequence
-from functools import partial
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.documents.models import Document
+from gable.files.service import copy_file
 from gable.storage import FileStorage
-from gable.transactions import run_after_rollback
 from gable.users.models import User
 
 logger = logging.getLogger(__name__)
@@ -21,13 +20,12 @@ async def copy_shared_documents(
     Sharing is turned off on the originals and on the copies.
     """
     first, second = owners
-    for owner, partner in ((first, second), (second, first)):
-        documents = await session.scalars(
-            select(Document).where(Document.owner_id == owner.id, Document.is_shared_with_partner)
-        )
-        for document in documents:
-            document.is_shared_with_partner = False
-            await copy_document(session, storage=storage, document=document, new_owner=partner)
+    is_shared = Document.owner_id.in_([first.id, second.id]) & Document.is_shared_with_partner
+    documents = (await session.scalars(select(Document).where(is_shared))).all()
+    await session.execute(update(Document).where(is_shared).values(is_shared_with_partner=False))
+    for document in documents:
+        partner = second if document.owner_id == first.id else first
+        await copy_document(session, storage=storage, document=document, new_owner=partner)
     await session.flush()
 
 
@@ -36,12 +34,11 @@ async def copy_document(
 ) -> None:
     """The copy has a file of its own, and refers to no user but `new_owner`."""
     try:
-        storage_path = await storage.copy(document.storage_path)
+        storage_path = await copy_file(session, storage=storage, storage_path=document.storage_path)
     except FileNotFoundError:
         # A lost file must not keep two people linked.
         logger.error("Document id=%s has no file at %s", document.id, document.storage_path)
         return
-    run_after_rollback(session, partial(storage.delete, storage_path))
     session.add(
         Document(
             owner_id=new_owner.id,

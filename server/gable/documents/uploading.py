@@ -1,5 +1,3 @@
-from functools import partial
-
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.auth.dependencies import get_current_buyer
@@ -10,11 +8,11 @@ from gable.documents.files import inspect_upload, normalize_name
 from gable.documents.models import Document
 from gable.documents.schemas import DocumentUpload
 from gable.errors import ConflictError
+from gable.files.service import release_files, save_file
 from gable.journeys.locking import lock_journey
 from gable.professionals.models import ProfessionalKind, ProfessionalProfile
 from gable.storage import FileStorage
 from gable.threads.access import check_thread_open, lock_thread
-from gable.transactions import run_after_commit, run_after_rollback
 from gable.users.models import User
 from gable.validation import create_field_error
 
@@ -27,15 +25,13 @@ async def upload_document(
 ) -> Document:
     mime_type, size_bytes = await inspect_upload(upload.file)
     # The file is written before the lock is taken, so that a slow disk delays no other request.
-    storage_path = await storage.save(upload.file.file)
-    delete_file = partial(storage.delete, storage_path)
-    run_after_rollback(session, delete_file)
+    storage_path = await save_file(session, storage=storage, source=upload.file.file)
     owner, stage_index = await lock_destination(session, user=user, upload=upload)
 
     if existing := await session.get(Document, upload.id):
         if (existing.uploaded_by, existing.owner_id) != (user.id, owner.id):
             raise ConflictError
-        run_after_commit(session, delete_file)
+        await release_files(session, storage=storage, storage_paths=[storage_path])
         return existing
     if await count_remaining_documents(session, buyer=owner) == 0:
         raise errors.DocumentLimitError

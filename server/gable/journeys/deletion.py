@@ -1,13 +1,11 @@
-from functools import partial
-
 from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from gable.files.service import release_files
 from gable.homes.models import JourneyProperty, Photo
 from gable.journeys.locking import lock_journey
 from gable.properties.models import Property
 from gable.storage import FileStorage
-from gable.transactions import run_after_commit
 from gable.users.models import User
 
 
@@ -19,8 +17,7 @@ async def delete_journey(session: AsyncSession, *, storage: FileStorage, user: U
     storage_paths = await session.scalars(
         select(Photo.storage_path).where(Photo.journey_id == locked.id)
     )
-    for storage_path in filter(None, storage_paths):
-        run_after_commit(session, partial(storage.delete, storage_path))
+    await release_files(session, storage=storage, storage_paths=filter(None, storage_paths))
 
     # The locks make the later of two concurrent deletions see that it held the last reference.
     manual_property_ids = await session.scalars(

@@ -1,13 +1,13 @@
 """Linking and unlinking. Each replaces the journeys involved, so phones receive a snapshot."""
 
 from collections.abc import Sequence
-from functools import partial
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.clock import get_current_time
 from gable.documents.unlinking import copy_shared_documents
 from gable.events.publishing import publish_event
+from gable.files.service import release_files
 from gable.journeys.locking import LockedJourney, get_locked_journey, lock_journey, lock_users
 from gable.journeys.models import Journey
 from gable.partner import errors
@@ -19,7 +19,6 @@ from gable.storage import FileStorage
 from gable.sync.entities import PHOTO, SHARED_ENTITIES
 from gable.sync.events import JOURNEY_UPDATED_EVENT
 from gable.sync.rows import insert_rows, load_rows, select_rows
-from gable.transactions import run_after_commit
 from gable.users.models import User
 
 
@@ -46,8 +45,8 @@ async def link_partners(
     await session.delete(second.journey)
     await session.flush()
     previous_paths = get_photo_paths(first_records) | get_photo_paths(second_records)
-    for duplicate_path in previous_paths - get_photo_paths(records):
-        run_after_commit(session, partial(storage.delete, duplicate_path))
+    duplicate_paths = previous_paths - get_photo_paths(records)
+    await release_files(session, storage=storage, storage_paths=duplicate_paths)
 
 
 async def unlink_partners(session: AsyncSession, *, storage: FileStorage, user: User) -> None:

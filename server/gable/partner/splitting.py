@@ -1,15 +1,14 @@
 """One owner's independent copy of a shared journey's records."""
 
 import logging
-from functools import partial
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from gable.files.service import copy_file
 from gable.journeys.service import JOURNEY_PROFILE_COLUMNS
 from gable.partner.merging import JourneyRecords
 from gable.storage import FileStorage
 from gable.sync.entities import JOURNEY, RATING, SINGLETON_KEY, Row, is_live
-from gable.transactions import run_after_rollback
 from gable.users.models import User
 
 logger = logging.getLogger(__name__)
@@ -33,9 +32,9 @@ async def copy_photo_file(session: AsyncSession, *, storage: FileStorage, photo:
         photo["storage_path"] = None
         return
     try:
-        photo["storage_path"] = await storage.copy(photo["storage_path"])
+        photo["storage_path"] = await copy_file(
+            session, storage=storage, storage_path=photo["storage_path"]
+        )
     except FileNotFoundError:
         # A lost file must not keep two people linked.
         logger.error("Photo id=%s has no file at %s", photo["id"], photo["storage_path"])
-    else:
-        run_after_rollback(session, partial(storage.delete, photo["storage_path"]))

@@ -1,4 +1,3 @@
-from functools import partial
 from typing import IO
 from uuid import UUID
 
@@ -7,11 +6,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.clock import get_current_time
 from gable.errors import LimitExceededError, NotFoundError
+from gable.files.service import save_file
 from gable.homes.models import Photo, SavedHome
 from gable.journeys.locking import lock_journey
 from gable.storage import FileStorage
 from gable.sync.service import write_record
-from gable.transactions import run_after_rollback
 from gable.users.models import User
 
 MAX_PHOTO_COUNT = 20
@@ -56,8 +55,7 @@ async def add_photo(
     if stored_photo := await session.get(Photo, primary_key):
         return stored_photo
     await check_home_accepts_photo(session, user=user, property_id=property_id)
-    storage_path = await storage.save(source)
-    run_after_rollback(session, partial(storage.delete, storage_path))
+    storage_path = await save_file(session, storage=storage, source=source)
     server_values = {
         "property_id": property_id,
         "storage_path": storage_path,

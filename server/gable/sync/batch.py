@@ -39,9 +39,9 @@ def require_columns(entity: Entity, row: Row) -> None:
         raise create_field_error({to_camel(name): "This is required." for name in missing_columns})
 
 
-def require_photo_file(row: Row) -> None:
-    """Only an upload creates a photo, and one whose file was removed cannot be restored."""
-    if row["property_id"] is None or (is_live(row) and row["storage_path"] is None):
+def require_photo_file(stored_row: Row, row: Row) -> None:
+    """Only an upload creates a photo. Deletion is final, since a job may be removing the file."""
+    if row["property_id"] is None or (is_live(row) and not is_live(stored_row)):
         raise NotFoundError("That photo is no longer available.")
 
 
@@ -84,7 +84,7 @@ class EditBatch:
         if edit.entity is RATING and row["user_id"] != self._user.id:
             raise ForbiddenError("Only its owner can change a rating.")
         if edit.entity is PHOTO:
-            require_photo_file(row)
+            require_photo_file(stored_row, row)
         self._check_limit(edit.entity, edit.key, row)
         if property_id := get_property_id(edit):
             self._attach_property(property_id)

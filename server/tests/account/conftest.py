@@ -6,7 +6,7 @@ import pytest
 
 from gable.alerts.models import AlertMatch
 from gable.clock import get_current_time
-from gable.push.factory import create_push_gateway
+from gable.push.stored_gateway import StoredPushGateway
 from gable.social.models import SocialIdentity
 from tests.factories import create_feed_property, create_photo, link_partners, save_manual_home
 from tests.professionals.factories import save_profile
@@ -73,7 +73,7 @@ async def add_thread(context, *, buyer, professional):
 
 @pytest.fixture
 async def populated_accounts(context, buyer, other_buyer, professional):
-    context.push_gateway = create_push_gateway()
+    context.push_gateway = StoredPushGateway()
     for client in (buyer, other_buyer, professional):
         await add_account_data(context, client)
     await add_buyer_data(context, buyer, income="41111")

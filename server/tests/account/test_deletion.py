@@ -8,9 +8,10 @@ from gable.account import jobs
 from gable.account.deletion import GRACE_PERIOD
 from gable.account.jobs import purge_due_accounts
 from gable.clock import get_current_time
+from gable.files.jobs import resolve_pending_files
 from gable.models import metadata
 from gable.users.models import User
-from tests.support import list_stored_files
+from tests.support import list_stored_files, skip_transaction_callbacks
 
 # Reference data, and short-lived rows that hold only a hash. Any other table must be populated by
 # `populated_accounts`, and be empty once every account is purged.
@@ -148,6 +149,16 @@ class TestPurge:
         directory = context.settings.storage_directory
         expected_paths = {directory / row["storage_path"] for row in rows if "storage_path" in row}
         assert set(list_stored_files(context)) == expected_paths
+
+    async def test_files_are_deleted_after_a_crash_that_follows_the_commit(
+        self, context, buyer, other_buyer, professional
+    ):
+        with skip_transaction_callbacks():
+            await purge_accounts(context, buyer, other_buyer, professional)
+
+        await resolve_pending_files(context, min_age=timedelta())
+
+        assert list_stored_files(context) == []
 
     async def test_partner_keeps_the_shared_data(self, context, buyer, other_buyer):
         await purge_accounts(context, buyer)

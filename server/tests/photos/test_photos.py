@@ -8,7 +8,7 @@ from PIL import Image
 from gable.photos.jobs import remove_deleted_photo_files
 from gable.photos.jpeg import MAX_DIMENSION, MAX_FILE_BYTES
 from gable.photos.service import MAX_PHOTO_COUNT
-from tests.factories import create_photo, link_partners, save_manual_home
+from tests.factories import build_mutation, create_photo, link_partners, save_manual_home
 from tests.support import list_stored_files
 
 
@@ -176,6 +176,14 @@ async def test_download_of_deleted_photo_is_not_found(buyer, photo_id):
     await buyer.edit_record("photo", photo_id, isDeleted=True)
 
     assert (await buyer.get(f"/photos/{photo_id}")).status_code == 404
+
+
+async def test_deleted_photo_cannot_be_restored(buyer, photo_id):
+    await buyer.edit_record("photo", photo_id, isDeleted=True)
+
+    result = await buyer.sync(build_mutation("photo", photo_id, {"isDeleted": False}))
+
+    assert [rejection["code"] for rejection in result["rejections"]] == ["not_found"]
 
 
 async def test_job_removes_only_files_of_deleted_photos(context, buyer, property_id, photo_id):

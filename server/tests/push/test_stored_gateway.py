@@ -6,10 +6,10 @@ import pytest
 from sqlalchemy import func, select, update
 
 from gable.clock import get_current_time
-from gable.push.factory import create_push_gateway
 from gable.push.gateway import NewNotification
 from gable.push.jobs import delete_old_notifications
 from gable.push.models import PendingNotification
+from gable.push.stored_gateway import StoredPushGateway
 from tests.support import record_queries
 
 SETTINGS_PATH = "/me/notification-settings"
@@ -18,7 +18,7 @@ CONTENT = {"kind": "alert", "title": "New match", "body": "14 Alder Road", "rout
 
 @pytest.fixture(autouse=True)
 def use_production_gateway(context):
-    context.push_gateway = create_push_gateway()
+    context.push_gateway = StoredPushGateway()
 
 
 @pytest.fixture
