@@ -5,7 +5,7 @@ import { getErrorMessage } from '../api/errors';
 import { useAccountDeletion } from '../hooks/useAccountDeletion';
 import { formatPurgeDate } from '../lib/accountDeletion';
 import { selectUser } from '../redux/sessionSlice';
-import { Button, Notice, Row, useToast } from './ui';
+import { Notice, useToast } from './ui';
 
 /** Renders only while the account is due to be deleted. */
 export function PendingDeletionNotice() {
@@ -26,17 +26,14 @@ export function PendingDeletionNotice() {
       icon="time-outline"
       title={t('deletion.pending.title')}
       message={t('deletion.pending.message', { date: formatPurgeDate(requestedAt) })}
-    >
-      <Row>
-        <Button
-          isCompact
-          variant="dangerText"
-          icon="arrow-undo-outline"
-          title={t('deletion.pending.cancel')}
-          isLoading={isLoading}
-          onPress={keepAccount}
-        />
-      </Row>
-    </Notice>
+      actions={[
+        {
+          icon: 'arrow-undo-outline',
+          title: t('deletion.pending.cancel'),
+          isLoading,
+          onPress: keepAccount,
+        },
+      ]}
+    />
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import { mutationDiscarded, mutationRetried, selectOutbox } from '../redux/outboxSlice';
-import { Button, Notice, Row, Text } from './ui';
+import { Notice, Text } from './ui';
 
 /**
  * Shows the oldest edit that the server refused, with its reason, to retry or discard.
@@ -22,26 +22,16 @@ export function RejectedEditsNotice({ filter = () => true }) {
       tone="danger"
       title={t('sync.rejectedTitle', { subject: t(`sync.subjects.${mutation.entity}`) })}
       message={mutation.rejection.message}
+      actions={[
+        { title: t('actions.tryAgain'), onPress: () => dispatch(mutationRetried(mutation.id)) },
+        { title: t('sync.discard'), onPress: () => dispatch(mutationDiscarded(mutation.id)) },
+      ]}
     >
       {laterMutations.length > 0 && (
         <Text variant="small" color="danger">
           {t('sync.moreRejected', { count: laterMutations.length })}
         </Text>
       )}
-      <Row wrap gap="none">
-        <Button
-          isCompact
-          variant="dangerText"
-          title={t('actions.tryAgain')}
-          onPress={() => dispatch(mutationRetried(mutation.id))}
-        />
-        <Button
-          isCompact
-          variant="dangerText"
-          title={t('sync.discard')}
-          onPress={() => dispatch(mutationDiscarded(mutation.id))}
-        />
-      </Row>
     </Notice>
   );
 }

@@ -6,7 +6,7 @@ import { selectStorageFault, storageFaultChanged } from '../redux/deviceSlice';
 import { syncNow } from '../redux/records';
 import { OfflineNotice } from './OfflineNotice';
 import { RejectedEditsNotice } from './RejectedEditsNotice';
-import { Button, Notice, Row } from './ui';
+import { Notice } from './ui';
 
 function SyncErrorNotice() {
   const { t } = useTranslation();
@@ -21,16 +21,8 @@ function SyncErrorNotice() {
       icon="sync-outline"
       title={t('sync.failedTitle')}
       message={t('sync.failedMessage')}
-    >
-      <Row>
-        <Button
-          isCompact
-          variant="text"
-          title={t('actions.tryAgain')}
-          onPress={() => dispatch(syncNow())}
-        />
-      </Row>
-    </Notice>
+      actions={[{ title: t('actions.tryAgain'), onPress: () => dispatch(syncNow()) }]}
+    />
   );
 }
 
@@ -44,16 +36,8 @@ function StorageFaultNotice() {
       tone="danger"
       title={t(`storage.${fault}.title`)}
       message={t(`storage.${fault}.message`)}
-    >
-      <Row>
-        <Button
-          isCompact
-          variant="dangerText"
-          title={t('actions.close')}
-          onPress={() => dispatch(storageFaultChanged(null))}
-        />
-      </Row>
-    </Notice>
+      actions={[{ title: t('actions.close'), onPress: () => dispatch(storageFaultChanged(null)) }]}
+    />
   );
 }
 

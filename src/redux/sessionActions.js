@@ -17,7 +17,8 @@ const endSession =
     apiClient.setToken(null);
     dispatch(sessionEnded({ hasExpired }));
     dispatch(baseApi.util.resetApiState());
-    await Promise.all([
+    // A step that fails must not prevent another, here or in `signOut`.
+    await Promise.allSettled([
       persistence.flush(),
       services.tokenStore.deleteToken(),
       services.notifications.cancelAll(),
@@ -34,6 +35,8 @@ export const restoreSession =
       services.tokenStore.getToken(),
     ]);
     if (themePreference) dispatch(themePreferenceChanged(themePreference));
+    // The iOS keychain outlives an uninstall, so a token can exist without its user.
+    if (token && !user) await services.tokenStore.deleteToken();
     await dispatch(
       user && token ? startSession({ token, user }) : sessionEnded({ hasExpired: false }),
     );
@@ -57,7 +60,7 @@ export const signOut =
     // Signing out works offline too: an unrevoked token is deleted here, and then expires.
     const revocation = revokeSession(apiClient).catch(() => {});
     await dispatch(endSession({ hasExpired: false }));
-    await Promise.all([
+    await Promise.allSettled([
       persistence.deleteUserState(userId),
       services.files.deleteStoredFiles(userId),
       revocation,

@@ -4,8 +4,9 @@ import { Image } from 'expo-image';
 
 /** @typedef {{uri: string, name: string, mimeType: string}} LocalFile */
 
-// Characters that a file system or a URI gives a meaning to, and a leading dot.
-const UNSAFE_NAME_CHARACTERS = /[/\\:*?"<>|#%]|^\./g;
+// Characters that a file system or a URI gives a meaning to, and a leading dot. expo-file-system
+// leaves brackets and carets unescaped, and Android's `URI.create` then throws.
+const UNSAFE_NAME_CHARACTERS = /[/\\:*?"<>|#%[\]^]|^\./g;
 // File systems allow 255 bytes, and a code point takes up to 4.
 const MAX_NAME_CODE_POINTS = 60;
 

@@ -22,7 +22,8 @@ async function submitNotification({ id, title, body, data }, trigger) {
   await createChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data },
+    // Without `sound`, iOS delivers silently.
+    content: { title, body, data, sound: true },
     trigger: { ...trigger, channelId: CHANNEL_ID },
   });
 }

@@ -5,6 +5,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 /**
  * @typedef {{status: 'picked', file: import('./files').LocalFile} | {status: 'cancelled' | 'denied'}}
@@ -13,6 +14,16 @@ import {
 
 const MAX_IMAGE_DIMENSION = 2048;
 const JPEG_QUALITY = 0.8;
+const IOS_DISMISSAL_DURATION_MS = 600;
+
+/**
+ * An iOS picker can return its result before its dismissal animation ends. UIKit ignores the
+ * dismissal of the sheet below until then, which would leave an empty modal over the app.
+ */
+async function waitForPickerDismissal() {
+  if (Platform.OS !== 'ios') return;
+  await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+}
 
 /** Re-encoding turns HEIC into JPEG and drops metadata such as the photo's location. */
 async function convertToJpeg({ uri, width, height }) {
@@ -31,6 +42,7 @@ export const pickers = {
   async pickDocument(mimeTypes) {
     const { canceled, assets } = await getDocumentAsync({ type: mimeTypes });
     if (canceled) return { status: 'cancelled' };
+    await waitForPickerDismissal();
     const [{ uri, name, mimeType }] = assets;
     return { status: 'picked', file: { uri, name, mimeType } };
   },
@@ -49,7 +61,7 @@ export const pickers = {
     if (canceled) return { status: 'cancelled' };
     const [asset] = assets;
     const stem = asset.fileName?.replace(/\.[^.]*$/, '') ?? 'Photo';
-    const uri = await convertToJpeg(asset);
+    const [uri] = await Promise.all([convertToJpeg(asset), waitForPickerDismissal()]);
     return { status: 'picked', file: { uri, name: `${stem}.jpg`, mimeType: 'image/jpeg' } };
   },
 };

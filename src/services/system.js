@@ -12,11 +12,14 @@ export const appearance = {
 };
 
 export const appState = {
-  /** iOS's brief "inactive" state, as under a permission prompt, counts as the foreground. */
+  /**
+   * Calls `listener` with whether the app is in the foreground, now and on every change: iOS mounts
+   * the app for a background task too. Its brief "inactive" state counts as the foreground.
+   */
   subscribe(listener) {
-    const subscription = AppState.addEventListener('change', (status) =>
-      listener(status !== 'background'),
-    );
+    const handleStatus = (status) => listener(status !== 'background');
+    handleStatus(AppState.currentState);
+    const subscription = AppState.addEventListener('change', handleStatus);
     return () => subscription.remove();
   },
 };

@@ -139,3 +139,13 @@ test('says so when a document to share does not download', async () => {
   expect(await screen.findByText(/didn’t download/)).toBeOnTheScreen();
   expect(services.sharing.shareFile).not.toHaveBeenCalled();
 });
+
+test('says so when the share sheet does not open', async () => {
+  const { services } = await renderDocuments({ documents: [buildDocument()] });
+  services.sharing.shareFile.mockRejectedValue(new Error('Another share request is in progress'));
+  await pressButton('Actions for Payslip.pdf');
+
+  await pressButton('Share or save a copy');
+
+  expect(await screen.findByText(/Couldn’t share this file/)).toBeOnTheScreen();
+});

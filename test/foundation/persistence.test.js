@@ -186,6 +186,24 @@ describe('ending a session', () => {
     expect(JSON.stringify([...services.storage.entries])).not.toContain(USER_ID);
   });
 
+  test('deletes the data of the user although the file cache cannot be cleared', async () => {
+    const { store, services } = await createSyncedRuntime();
+    services.files.clearCache.mockRejectedValue(new Error('Directory is in use'));
+
+    await store.dispatch(signOut());
+
+    expect(JSON.stringify([...services.storage.entries])).not.toContain(USER_ID);
+  });
+
+  test('deletes a token that outlived an uninstall', async () => {
+    const { services, restart } = await createSyncedRuntime();
+    services.storage.entries.clear();
+
+    await restart();
+
+    expect(await services.tokenStore.getToken()).toBeNull();
+  });
+
   test('cancels reminders on sign-out', async () => {
     const { store, services } = await createSyncedRuntime();
     await services.notifications.schedule({ id: TASK });

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
-import { BottomSheet, Button, ToastProvider, useToast } from '../../src/components/ui';
+import { Button, Notice, ProgressBar, ToastProvider, useToast } from '../../src/components/ui';
 import '../../src/locales';
 import { ServicesContext } from '../../src/services/ServicesContext';
 
@@ -14,7 +14,6 @@ function renderComponent(element) {
 }
 
 const querySpinner = () => screen.queryByTestId('spinner', { includeHiddenElements: true });
-const pressAndroidBack = () => act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -35,21 +34,16 @@ test('a loading button shows a spinner after one second', () => {
   expect(querySpinner()).not.toBeNull();
 });
 
-test('the Android back button closes a sheet', () => {
-  const onClose = jest.fn();
-  renderComponent(<BottomSheet title="Edit" onClose={onClose} />);
+test('a danger notice is announced to screen readers', () => {
+  renderComponent(<Notice tone="danger" title="Not saved." message="Try again." />);
 
-  pressAndroidBack();
-
-  expect(onClose).toHaveBeenCalled();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Not saved. Try again.');
 });
 
-test('a sheet with unsaved changes asks before it closes', () => {
-  renderComponent(<BottomSheet title="Edit" hasUnsavedChanges onClose={jest.fn()} />);
+test('a labelled progress bar is an accessibility element', () => {
+  renderComponent(<ProgressBar progress={0.4} label="Upload" />);
 
-  pressAndroidBack();
-
-  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  expect(screen.getByRole('progressbar', { name: 'Upload' })).toHaveAccessibilityValue({ now: 40 });
 });
 
 test('a toast runs its action', () => {

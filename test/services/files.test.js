@@ -31,6 +31,10 @@ test('keeps a name with path separators inside the cache', () => {
   );
 });
 
+test('replaces the characters that Android rejects in a file URI', () => {
+  expect(createCacheFile('Offer[1]^.pdf').name).toBe('Offer_1__.pdf');
+});
+
 test('keeps the extension of a very long name', () => {
   expect(createCacheFile(`${'a'.repeat(300)}.pdf`).name).toMatch(/^a{56}\.pdf$/);
 });

@@ -54,6 +54,12 @@ test('schedules for an instant', async () => {
   });
 });
 
+test('asks for the default sound', async () => {
+  await notifications.schedule(REMINDER);
+
+  expect(Notifications.scheduleNotificationAsync.mock.calls[0][0].content.sound).toBe(true);
+});
+
 test('lists a scheduled notification as it was given', async () => {
   await notifications.schedule(REMINDER);
   const [request] = Notifications.scheduleNotificationAsync.mock.calls[0];

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { pickers } from '../../src/services/pickers';
 
@@ -22,6 +23,8 @@ function mockPickedImage(size) {
   ImageManipulator.manipulate.mockReturnValue(context);
   return context;
 }
+
+afterEach(() => jest.useRealTimers());
 
 test('reports a denied camera permission', async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
@@ -55,4 +58,19 @@ test('reports a cancelled document picker', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await pickers.pickDocument(['application/pdf'])).toEqual({ status: 'cancelled' });
+});
+
+test.each([
+  ['photo', () => pickers.pickImage('library')],
+  ['document', () => pickers.pickDocument(['application/pdf'])],
+])('withholds a %s during the dismissal animation only on iOS', async (_kind, pickFile) => {
+  jest.useFakeTimers();
+  mockPickedImage({ width: 800, height: 600 });
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///a.pdf' }] });
+  const handleResult = jest.fn();
+
+  pickFile().then(handleResult);
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(handleResult).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
 });

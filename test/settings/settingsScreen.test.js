@@ -1,6 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { selectBudget } from '../../src/redux/budgetSelectors';
+import { queueMessage } from '../../src/redux/messageQueue';
+import { addPhoto } from '../../src/redux/photoActions';
 import { HttpError } from '../fakes/api';
 import { flushUpdates, renderApp } from '../support/renderApp';
 
@@ -190,6 +192,19 @@ describe('sign-out', () => {
 
     expect(screen.getByText('Some changes haven’t synced')).toBeOnTheScreen();
     expect(await services.tokenStore.getToken()).toBe('token');
+  });
+
+  test.each([
+    ['message', queueMessage({ threadId: 'thread', text: 'Hello', attachment: null })],
+    ['photo', addPhoto({ propertyId: 'property', uri: 'file:///photo.jpg' })],
+  ])('asks first when a %s is queued', async (_kind, queueItem) => {
+    const { getStore, setIsOnline } = await renderSettings();
+    await setIsOnline(false);
+    await act(async () => getStore().dispatch(queueItem));
+
+    await pressText('Sign out');
+
+    expect(screen.getByText('Some changes haven’t synced')).toBeOnTheScreen();
   });
 });
 

@@ -4,6 +4,7 @@ import { useStore } from 'react-redux';
 
 import { baseApi } from '../../src/api/baseApi';
 import { App } from '../../src/App';
+import { runAfterModalDismissal } from '../../src/components/ui';
 import { createFakeApi } from '../fakes/api';
 import { createFakeServices } from '../fakes/services';
 import { buildUser } from './users';
@@ -35,7 +36,13 @@ afterEach(() => {
 export const flushUpdates = (delayMs = 0) =>
   act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
 
+/** On iOS, an overlay that follows the dismissal of another opens or closes after a delay. */
+export const waitForModalDismissal = () => act(() => new Promise(runAfterModalDismissal));
+
 async function mountApp(services) {
+  // The whole app runs on real timers, which also fire between a test's `act` scopes. Testing
+  // Library sets this flag again inside each scope.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   render(
     <App services={services}>
       <StoreRecorder />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FILE_TYPES, formatFileSize, inspectFile, SIGNATURE_BYTE_COUNT } from '../../lib/documents';
 import { useServices } from '../../services/ServicesContext';
-import { Button, Column, Divider, ListItem, Notice, Row } from '../ui';
+import { Column, Divider, ListItem, Notice } from '../ui';
 
 const SOURCE_ICONS = {
   files: 'folder-open-outline',
@@ -28,19 +28,13 @@ function RefusalNotice({ refusal: { problem, file } }) {
   const { t } = useTranslation('documents');
   const { links } = useServices();
   const values = file && { name: file.name, size: formatFileSize(file.sizeBytes, t) };
+  const settingsAction = { title: t('common:actions.openSettings'), onPress: links.openSettings };
   return (
-    <Notice tone="danger" message={t(`problems.${problem}`, values)}>
-      {problem === 'cameraDenied' && (
-        <Row>
-          <Button
-            isCompact
-            variant="dangerText"
-            title={t('common:actions.openSettings')}
-            onPress={() => links.openSettings()}
-          />
-        </Row>
-      )}
-    </Notice>
+    <Notice
+      tone="danger"
+      message={t(`problems.${problem}`, values)}
+      actions={problem === 'cameraDenied' ? [settingsAction] : []}
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,8 @@ import { DiscardDialog } from './Dialog';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Overlay } from './Overlay';
+import { runAfterModalDismissal } from './runAfterModalDismissal';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 import { createThemedStyles } from './ThemeContext';
 import { ToastHost } from './Toast';
@@ -56,6 +58,11 @@ export function BottomSheet({ title, onClose, hasUnsavedChanges = false, footer,
     paddingBottom: Math.max(insets.bottom, SPACING.lg),
   };
 
+  function discardChanges() {
+    setIsDiscardDialogOpen(false);
+    runAfterModalDismissal(onClose);
+  }
+
   return (
     <Overlay label={title} onDismiss={dismiss} style={styles.overlay}>
       <Animated.View style={[styles.sheet, insetStyle, motionStyle]}>
@@ -75,14 +82,12 @@ export function BottomSheet({ title, onClose, hasUnsavedChanges = false, footer,
             </Row>
           </View>
         </GestureDetector>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
       <ToastHost />
       {isDiscardDialogOpen && (
-        <DiscardDialog onConfirm={onClose} onCancel={() => setIsDiscardDialogOpen(false)} />
+        <DiscardDialog onConfirm={discardChanges} onCancel={() => setIsDiscardDialogOpen(false)} />
       )}
     </Overlay>
   );

@@ -24,7 +24,13 @@ export function BackButton({ onPress }) {
 export function TabHeader({ title, children, style }) {
   return (
     <Row gap="sm" style={[styles.header, style]}>
-      <Text role="heading" variant="title1" numberOfLines={1} style={styles.tabTitle}>
+      <Text
+        role="heading"
+        variant="title1"
+        numberOfLines={2}
+        adjustsFontSizeToFit
+        style={styles.tabTitle}
+      >
         {title}
       </Text>
       {children}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -29,20 +29,22 @@ export function ListItem({
     <Container style={[styles.row, style]} {...props}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <Column fill gap="none">
-        <Text weight="medium" color={titleColor}>
-          {title}
-        </Text>
+        <Row spread wrap gap="none" style={styles.titleLine}>
+          <Text weight="medium" color={titleColor} style={styles.text}>
+            {title}
+          </Text>
+          {Boolean(value) && (
+            <Text weight="semibold" color="accent" style={styles.text}>
+              {value}
+            </Text>
+          )}
+        </Row>
         {Boolean(subtitle) && (
           <Text variant="small" color="foregroundMuted">
             {subtitle}
           </Text>
         )}
       </Column>
-      {Boolean(value) && (
-        <Text color="foregroundMuted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {hasChevron ? <Icon name="chevron-forward" size={18} color="outline" /> : trailing}
     </Container>
   );
@@ -56,5 +58,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: 10,
   },
-  value: { maxWidth: '50%' },
+  // A value that does not fit beside the title wraps below it, so that neither breaks mid-word.
+  titleLine: { columnGap: SPACING.md },
+  text: { maxWidth: '100%' },
 });

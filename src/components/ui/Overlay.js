@@ -1,18 +1,46 @@
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { useEffect, useId, useLayoutEffect, useState } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { runAfterModalDismissal } from './runAfterModalDismissal';
 import { createThemedStyles } from './ThemeContext';
+
+// Holds an id from its overlay's layout cleanup to its passive cleanup. The layout effect of an
+// overlay that mounts in the same commit runs between the two.
+const unmountingOverlayIds = new Set();
+
+/** Returns true from the mount, or, when this overlay replaces another, once that is dismissed. */
+function useIsPresented() {
+  const id = useId();
+  const [isPresented, setIsPresented] = useState(false);
+
+  useLayoutEffect(() => {
+    const present = () => setIsPresented(true);
+    // The modal's content mounts after this, so its `autoFocus` field still takes the focus.
+    Keyboard.dismiss();
+    if (unmountingOverlayIds.size > 0) runAfterModalDismissal(present);
+    else present();
+    return () => unmountingOverlayIds.add(id);
+  }, [id]);
+
+  useEffect(() => () => unmountingOverlayIds.delete(id), [id]);
+
+  return isPresented;
+}
 
 /**
  * The modal window and scrim behind dialogs and sheets. Android gives a modal its own window, so it
- * needs its own gesture root and keyboard avoidance.
+ * needs its own gesture root and keyboard avoidance. On iOS, dismissing a modal that presents
+ * another dismisses only the upper one: close the lower one with `runAfterModalDismissal`.
  */
 export function Overlay({ label, onDismiss, style, children }) {
   const styles = useStyles();
+  const isPresented = useIsPresented();
   return (
     <Modal
       aria-label={label}
+      visible={isPresented}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -10,6 +10,7 @@ export function ProgressBar({ progress, label, isOutsideCard = false, style }) {
   const widthStyle = { width: `${percent}%` };
   return (
     <View
+      accessible={Boolean(label)}
       role="progressbar"
       aria-label={label}
       aria-hidden={!label}

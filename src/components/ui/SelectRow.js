@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { Icon } from './Icon';
-import { Row } from './Layout';
 import { ListItem } from './ListItem';
 import { OptionSheet } from './OptionSheet';
-import { Text } from './Text';
 
 /** A list row that shows the current choice and opens its editor through `onPress`. */
 export function DisclosureRow({ label, valueLabel, hint, icon, onPress }) {
@@ -17,14 +16,8 @@ export function DisclosureRow({ label, valueLabel, hint, icon, onPress }) {
       title={label}
       subtitle={hint}
       onPress={onPress}
-      trailing={
-        <Row gap="xs" style={styles.value}>
-          <Text weight="semibold" color="accent" align="right" style={styles.valueLabel}>
-            {valueLabel}
-          </Text>
-          <Icon name="chevron-down" size={16} color="accent" />
-        </Row>
-      }
+      value={valueLabel}
+      trailing={<Icon name="chevron-down" size={16} color="accent" style={styles.chevron} />}
     />
   );
 }
@@ -57,6 +50,5 @@ export function SelectRow({ label, hint, icon, options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '60%' },
-  valueLabel: { flexShrink: 1 },
+  chevron: { marginLeft: -SPACING.sm },
 });

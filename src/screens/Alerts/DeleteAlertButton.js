@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteAlertMutation } from '../../api/alerts';
 import { getErrorMessage } from '../../api/errors';
-import { Button, Dialog, Notice } from '../../components/ui';
+import { Button, Dialog, Notice, runAfterModalDismissal } from '../../components/ui';
 
 export function DeleteAlertButton({ alert, onDeleted }) {
   const { t } = useTranslation('alerts');
@@ -13,7 +13,9 @@ export function DeleteAlertButton({ alert, onDeleted }) {
   async function confirmDeletion() {
     const result = await deleteAlert(alert.id);
     // A 404 means that another phone, or an earlier attempt, has already deleted it.
-    if (!result.error || result.error.code === 'not_found') onDeleted();
+    if (result.error && result.error.code !== 'not_found') return;
+    setIsDialogOpen(false);
+    runAfterModalDismissal(onDeleted);
   }
 
   return (

@@ -24,21 +24,8 @@ function FindProfessionalButton({ kind }) {
 
 function FailureNotice({ message, canRetry, onRetry }) {
   const { t } = useTranslation();
-  return (
-    <Notice tone="danger" title={message}>
-      {canRetry && (
-        <Row>
-          <Button
-            isCompact
-            variant="dangerText"
-            icon="refresh"
-            title={t('actions.tryAgain')}
-            onPress={onRetry}
-          />
-        </Row>
-      )}
-    </Notice>
-  );
+  const retryAction = { icon: 'refresh', title: t('actions.tryAgain'), onPress: onRetry };
+  return <Notice tone="danger" title={message} actions={canRetry ? [retryAction] : []} />;
 }
 
 export function Exchange({ exchange: { question, askLog, errorMessage }, canRetry, onRetry }) {

@@ -21,7 +21,7 @@ export function useConversation(stageIndex) {
   const [draft = '', setDraft] = useLocalValue('askDraft');
   const [exchange, setExchange] = useState(null);
   const [askQuestion, { isLoading }] = useAskQuestionMutation();
-  useAnnouncement(exchange?.errorMessage ?? exchange?.askLog?.answer);
+  useAnnouncement(exchange?.askLog?.answer);
 
   const showAskLog = (askLog) => setExchange({ question: askLog.question, askLog });
 

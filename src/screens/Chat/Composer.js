@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { FileRow } from '../../components/documents/FileRow';
-import { createThemedStyles, FieldError, IconButton, Row, TextField } from '../../components/ui';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
+import { ComposerField, createThemedStyles, IconButton } from '../../components/ui';
+import { RADII, SPACING } from '../../constants/theme';
 import { countExcessCharacters } from '../../lib/chats';
 import { selectDraft, setDraftAttachment, updateDraft } from '../../redux/chatDrafts';
 import { AttachSheet } from './AttachSheet';
-
-const MAX_INPUT_HEIGHT = 132;
 
 /**
  * Edits the stored draft to `counterpart`, and passes it to `onSend`, which clears it.
@@ -38,35 +36,24 @@ export function Composer({ counterpart, appendedText = '', disabled = false, onS
           />
         </FileRow>
       )}
-      <Row gap="sm" style={styles.row}>
-        <IconButton
-          variant="tinted"
-          icon="attach"
-          label={t('composer.attach')}
-          onPress={() => setIsAttachSheetOpen(true)}
-        />
-        <TextField
-          multiline
-          rows={draft.text ? undefined : 1}
-          isLabelHidden
-          label={t('composer.label')}
-          placeholder={t('composer.label')}
-          value={draft.text}
-          isInvalid={excessCount > 0}
-          onChangeText={(value) => dispatch(updateDraft(counterpart.id, { text: value }))}
-          style={styles.field}
-          boxStyle={styles.box}
-          inputStyle={styles.input}
-        />
-        <IconButton
-          variant="primary"
-          icon="arrow-up"
-          label={t('composer.send')}
-          disabled={!canSend}
-          onPress={() => onSend({ text, attachment })}
-        />
-      </Row>
-      <FieldError message={excessCount > 0 && t('composer.tooLong', { count: excessCount })} />
+      <ComposerField
+        leading={
+          <IconButton
+            variant="tinted"
+            icon="attach"
+            label={t('composer.attach')}
+            onPress={() => setIsAttachSheetOpen(true)}
+          />
+        }
+        label={t('composer.label')}
+        placeholder={t('composer.label')}
+        value={draft.text}
+        error={excessCount > 0 && t('composer.tooLong', { count: excessCount })}
+        sendLabel={t('composer.send')}
+        canSend={canSend}
+        onChangeText={(value) => dispatch(updateDraft(counterpart.id, { text: value }))}
+        onSend={() => onSend({ text, attachment })}
+      />
       {isAttachSheetOpen && (
         <AttachSheet counterpart={counterpart} onClose={() => setIsAttachSheetOpen(false)} />
       )}
@@ -81,8 +68,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.button,
     backgroundColor: colors.surfaceMuted,
   },
-  row: { alignItems: 'flex-end' },
-  field: { flex: 1 },
-  box: { paddingHorizontal: SPACING.lg, borderRadius: RADII.card },
-  input: { minHeight: MIN_TOUCH_SIZE, maxHeight: MAX_INPUT_HEIGHT, paddingVertical: SPACING.md },
 }));

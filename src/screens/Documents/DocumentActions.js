@@ -8,8 +8,8 @@ import { getErrorMessage } from '../../api/errors';
 import { useOpenDocument } from '../../components/documents/useOpenDocument';
 import { Column, Disclaimer, ListItem, Notice, SwitchRow, useTheme } from '../../components/ui';
 import { selectPartner } from '../../redux/records';
-import { useServices } from '../../services/ServicesContext';
 import { useDocumentDownload } from './useDocumentDownload';
+import { useFileSharing } from './useFileSharing';
 
 function PartnerSharingSwitch({ document, partner }) {
   const { t } = useTranslation('documents');
@@ -34,7 +34,7 @@ function PartnerSharingSwitch({ document, partner }) {
 function ShareOutItem({ document }) {
   const { t } = useTranslation('documents');
   const { colors } = useTheme();
-  const { sharing } = useServices();
+  const shareFile = useFileSharing();
   const downloadDocument = useDocumentDownload(document);
   /** @type {'idle' | 'downloading' | 'failed'} */
   const [status, setStatus] = useState('idle');
@@ -44,7 +44,7 @@ function ShareOutItem({ document }) {
     setStatus('downloading');
     const file = await downloadDocument().catch(() => null);
     setStatus(file ? 'idle' : 'failed');
-    if (file) await sharing.shareFile(file);
+    if (file) await shareFile(file);
   }
 
   return (

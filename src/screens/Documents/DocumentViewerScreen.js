@@ -14,11 +14,13 @@ import {
 import { RADII, SPACING } from '../../constants/theme';
 import { useServices } from '../../services/ServicesContext';
 import { useDocumentDownload } from './useDocumentDownload';
+import { useFileSharing } from './useFileSharing';
 
 /** Downloads a document and shows it, here or in another app, as `fileViewer` allows. */
 export function DocumentViewerScreen({ navigation, route: { params: document } }) {
   const { t } = useTranslation('documents');
-  const { fileViewer, sharing } = useServices();
+  const { fileViewer } = useServices();
+  const shareFile = useFileSharing();
   const downloadDocument = useDocumentDownload(document);
   const [file, setFile] = useState(null);
   /** @type {'downloadFailed' | 'noViewer' | null} */
@@ -69,7 +71,7 @@ export function DocumentViewerScreen({ navigation, route: { params: document } }
             icon="share-outline"
             label={t('actions.shareOut')}
             disabled={!file}
-            onPress={() => sharing.shareFile(file)}
+            onPress={() => shareFile(file)}
           />
         </Header>
       }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useLinkPartnerMutation } from '../../api/partner';
@@ -30,7 +30,6 @@ export function EnterCodeCard() {
       setErrorMessage(t('enterCode.invalid'));
       return;
     }
-    Keyboard.dismiss();
     setIsConfirming(true);
   }
 

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button, Notice } from '../../components/ui';
-import { SPACING } from '../../constants/theme';
+import { Notice } from '../../components/ui';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../services/ServicesContext';
 
@@ -12,21 +10,14 @@ export function LocationNotice({ status }) {
   const { links } = useServices();
   const title = t(`location.${status}`);
   useAnnouncement(title);
+  const settingsAction = { title: t('common:actions.openSettings'), onPress: links.openSettings };
   return (
-    <Notice tone="warning" icon="navigate-outline" title={title} message={t('location.fallback')}>
-      {status === 'denied' && (
-        <Button
-          isCompact
-          variant="tinted"
-          title={t('common:actions.openSettings')}
-          onPress={links.openSettings}
-          style={styles.button}
-        />
-      )}
-    </Notice>
+    <Notice
+      tone="warning"
+      icon="navigate-outline"
+      title={title}
+      message={t('location.fallback')}
+      actions={status === 'denied' ? [settingsAction] : []}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start', marginTop: SPACING.sm },
-});
