@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { HttpError } from '../fakes/api';
-import { flushUpdates } from '../support/renderApp';
+import { flushUpdates, waitForModalDismissal } from '../support/renderApp';
 import {
   BUDGET,
   buildListing,
@@ -121,6 +121,7 @@ describe('filters', () => {
 
     await pressLabel('Close');
     await pressText('Discard');
+    await waitForModalDismissal();
 
     expect(screen.getByLabelText('Price: Any')).toBeOnTheScreen();
   });

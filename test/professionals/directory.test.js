@@ -16,6 +16,7 @@ async function renderDirectory({ search = () => buildPage(), ...options } = {}) 
     handlers: {
       [SEARCH_ROUTE]: ({ body }) => search(body),
       'GET /professionals/{professional_id}': () => buildProfessional(),
+      'GET /threads': () => ({ items: [] }),
     },
     ...options,
   });
@@ -174,4 +175,21 @@ test('says when a linked profile is no longer listed', async () => {
   await renderApp({ path: `/professionals/${PROFESSIONAL_ID}` });
 
   expect(await screen.findByText('No longer listed')).toBeOnTheScreen();
+});
+
+test('Message on a directory card opens a new chat', async () => {
+  await renderDirectory();
+
+  await pressControl('Message Hannah Okafor');
+
+  expect(await screen.findByText('Say hello')).toBeOnTheScreen();
+});
+
+test('Message on a profile opens a new chat', async () => {
+  await renderDirectory();
+  await pressControl(/^Hannah Okafor, Heaton Law/);
+
+  await pressControl('Message');
+
+  expect(await screen.findByText('Say hello')).toBeOnTheScreen();
 });

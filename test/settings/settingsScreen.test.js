@@ -4,7 +4,7 @@ import { selectBudget } from '../../src/redux/budgetSelectors';
 import { queueMessage } from '../../src/redux/messageQueue';
 import { addPhoto } from '../../src/redux/photoActions';
 import { HttpError } from '../fakes/api';
-import { flushUpdates, renderApp } from '../support/renderApp';
+import { flushUpdates, renderApp, waitForModalDismissal } from '../support/renderApp';
 
 async function renderSettings(options) {
   const app = await renderApp({ path: '/settings', ...options });
@@ -62,6 +62,7 @@ describe('profile', () => {
     const { api, getBudget } = await renderSettings();
 
     await chooseOption('Region', 'Ireland');
+    await waitForModalDismissal();
     await pressText('Cancel');
 
     expect([api.user.region, getBudget().region]).toEqual(['england', 'england']);
