@@ -25,6 +25,7 @@ process.env.TZ = 'Europe/London';
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  maxWorkers: '100%',
   testTimeout: 60000,
   workerIdleMemoryLimit: '1500MB',
 };
