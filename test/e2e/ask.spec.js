@@ -12,7 +12,7 @@ async function sendQuestion(page, question) {
   await page.getByRole('button', { name: 'Send question' }).click();
 }
 
-test('acceptance 12: a survey question is answered and ends with the disclaimer', async ({
+test('acceptance check 12: a survey question is answered and ends with the disclaimer', async ({
   page,
 }) => {
   await openAskAtSurveys(page);

@@ -19,7 +19,7 @@ async function submitArea(page, area) {
   await page.getByLabel('Town or neighbourhood').press('Enter');
 }
 
-test('acceptance 9: a new matching listing sends one notification that opens it', async ({
+test('acceptance check 9: a new matching listing sends one notification that opens it', async ({
   page,
 }) => {
   const area = createAreaName();
