@@ -2,7 +2,12 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { buildScenarioFields, calculateResults, restoreScenarioFields } from '../lib/money';
 import { updateBudget } from './budgetActions';
-import { selectBudget, selectBudgetRules, selectBuyer } from './budgetSelectors';
+import {
+  selectBudget,
+  selectBudgetCurrency,
+  selectBudgetRules,
+  selectBuyer,
+} from './budgetSelectors';
 import { selectRegionRules } from './localValuesSlice';
 import { editRecord, selectRecords } from './records';
 
@@ -27,8 +32,13 @@ export const saveScenario =
     dispatch(updateScenario(services.createId(), fields));
   };
 
-/** Replaces every budget input with the scenario's. */
+/** Replaces the budget's inputs with the scenario's: see `restoreScenarioFields`. */
 export const openScenario = (scenario) => (dispatch, getState) => {
-  const regionRules = selectRegionRules(getState())[scenario.region];
-  dispatch(updateBudget(restoreScenarioFields(scenario, selectBuyer(getState()), regionRules)));
+  const state = getState();
+  const fields = restoreScenarioFields(scenario, {
+    buyer: selectBuyer(state),
+    regionRules: selectRegionRules(state)[scenario.region],
+    currentCurrency: selectBudgetCurrency(state),
+  });
+  dispatch(updateBudget(fields));
 };

@@ -64,9 +64,15 @@ test('a region change across currencies resets the fees and the rate', () => {
 describe('a restored scenario', () => {
   const budget = buildBudget({ price: '300000', legalFee: '1200' });
   const scenario = buildScenarioFields(budget, calculateResults(budget, RULES.england));
+  const restoreScenario = (regionRules) =>
+    restoreScenarioFields(scenario, {
+      buyer: FIRST_TIME_BUYER,
+      regionRules,
+      currentCurrency: 'GBP',
+    });
 
   test('resolves to the budget that was saved', () => {
-    const fields = restoreScenarioFields(scenario, FIRST_TIME_BUYER, RULES.england);
+    const fields = restoreScenario(RULES.england);
 
     expect(buildBudget(fields)).toEqual(budget);
   });
@@ -74,6 +80,6 @@ describe('a restored scenario', () => {
   test('keeps its rate after the default rate changes', () => {
     const laterRules = { ...RULES.england, defaultRatePct: '3' };
 
-    expect(restoreScenarioFields(scenario, FIRST_TIME_BUYER, laterRules).ratePct).toBe('5.9');
+    expect(restoreScenario(laterRules).ratePct).toBe('5.9');
   });
 });

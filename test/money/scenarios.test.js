@@ -4,7 +4,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildScenarioFields, calculateResults, MAX_SCENARIO_COUNT } from '../../src/lib/money';
 import { buildBudget, COUPLE_FIELDS, RULES } from './fixtures';
-import { getField, getFigure, pressLabel, pressText, renderMoney } from './moneyScreen';
+import {
+  getField,
+  getFigure,
+  pressLabel,
+  pressText,
+  renderMoney,
+  waitForServerBudget,
+} from './moneyScreen';
 
 function buildScenario(name, { tool = 'costs', ...fields } = {}) {
   const budget = buildBudget({ ...COUPLE_FIELDS, ...fields });
@@ -75,6 +82,48 @@ test('undoing a reopen brings the previous budget back', async () => {
   pressText('Undo');
 
   expect(getFigure()).toHaveTextContent('£36,750');
+});
+
+describe('reopening a scenario', () => {
+  const NO_FINANCES = {
+    savings: null,
+    income: null,
+    partnerIncome: null,
+    monthlyCommitments: null,
+  };
+
+  async function reopenScenario(fields) {
+    const scenarios = keyScenarios([buildScenario('Plan', { price: '310000', ...fields })]);
+    const { api } = await renderMoney({ budget: COUPLE_FIELDS, scenarios });
+    pressLabel('Saved scenarios');
+    pressText('Plan');
+    await waitForServerBudget(api, { price: '310000' });
+    return api.records.budget.current;
+  }
+
+  test('keeps the income and savings that were entered after it was saved', async () => {
+    const budget = await reopenScenario(NO_FINANCES);
+
+    expect(budget).toMatchObject({ savings: COUPLE_FIELDS.savings, income: COUPLE_FIELDS.income });
+  });
+
+  test('with one income clears the partner’s income', async () => {
+    const budget = await reopenScenario({ partnerIncome: null });
+
+    expect(budget.partnerIncome ?? null).toBeNull();
+  });
+
+  test('in euros keeps no amount in pounds', async () => {
+    const budget = await reopenScenario({ ...NO_FINANCES, region: 'ireland' });
+
+    expect(budget.savings ?? null).toBeNull();
+  });
+
+  test('does not answer the schemes’ new-build question', async () => {
+    const budget = await reopenScenario({});
+
+    expect(budget.isNewBuild ?? null).toBeNull();
+  });
 });
 
 test('a renamed scenario is listed by its new name', async () => {
