@@ -63,6 +63,14 @@ describe('rows', () => {
     expect(findRow('stressedTotal', [ALDER, MILL], options)).toBeUndefined();
   });
 
+  test('a cash buyer’s total is missing, not 0, while no running cost is known', () => {
+    const home = { address: '1 Mill Lane', price: '200000', region: 'england' };
+
+    const texts = readRow('total', [home, ALDER], { budgetFields: { depositPct: '100' } });
+
+    expect(texts).toEqual(['—', '£182']);
+  });
+
   test('ignores the lease fields of a freehold', () => {
     const homes = [{ ...MILL, tenure: 'freehold', serviceCharge: '1200' }, ALDER];
 

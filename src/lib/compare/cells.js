@@ -1,4 +1,4 @@
-import { MISSING_VALUE } from '../money';
+import { getMagnitude, isNegative, MISSING_VALUE } from '../money';
 
 /**
  * @typedef {object} Cell
@@ -25,6 +25,17 @@ export function createFieldCell(home, field, createCell) {
 export function createMoneyCell(amount, currency, { formatMoney }) {
   if (amount === null) return createMissingCell();
   return { text: formatMoney(amount, { currency }), value: amount, unit: currency };
+}
+
+/** Shows the signed `cashBalance` as left over or short. A shortfall is never marked best. */
+export function createBalanceCell(cashBalance, currency, context) {
+  const cell = {
+    ...createMoneyCell(getMagnitude(cashBalance), currency, context),
+    value: cashBalance,
+  };
+  return isNegative(cashBalance)
+    ? { ...cell, detail: context.t('compare:short'), tone: 'danger', isIneligible: true }
+    : { ...cell, detail: context.t('compare:leftOver') };
 }
 
 /**

@@ -1,13 +1,8 @@
-import { getMagnitude, isNegative } from '../money';
-import { createMissingCell, createMoneyCell, joinRuleNames } from './cells';
+import { createBalanceCell, createMissingCell, createMoneyCell, joinRuleNames } from './cells';
 
-function createCashBalanceCell({ pricing }, { t, formatMoney }) {
-  const { cashBalance, currency, isOtherCurrency } = pricing;
+function createCashBalanceCell({ pricing: { cashBalance, currency, isOtherCurrency } }, context) {
   if (cashBalance === null) return createMissingCell(isOtherCurrency ? undefined : ['savings']);
-  const cell = { text: formatMoney(getMagnitude(cashBalance), { currency }), value: cashBalance };
-  return isNegative(cashBalance)
-    ? { ...cell, detail: t('compare:short'), tone: 'danger', isIneligible: true }
-    : { ...cell, detail: t('compare:leftOver') };
+  return createBalanceCell(cashBalance, currency, context);
 }
 
 export function listCostRows(entries, context) {

@@ -50,7 +50,7 @@ function createYieldCell(rent, { pricing }) {
 
 function createCashFlowCell(rent, { pricing, monthlyCosts }, context) {
   const { amount, unknownFields } = monthlyCosts.total;
-  const cashFlow = subtractAmounts(rent, amount);
+  const cashFlow = subtractAmounts(rent, amount ?? '0');
   const cell = {
     ...createMoneyCell(cashFlow, pricing.currency, context),
     ...(isNegative(cashFlow) && { tone: 'danger', isIneligible: true }),

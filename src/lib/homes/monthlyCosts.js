@@ -1,4 +1,4 @@
-import { addAmounts, divideAmount } from '../money';
+import { addAmounts, divideAmount, isPositive } from '../money';
 import { isFieldApplicable, listUnknownFields } from './fields';
 
 const CHARGE_FIELDS = ['serviceCharge', 'groundRent'];
@@ -27,10 +27,15 @@ export function calculateMonthlyCosts(home, pricing) {
   if (pricing.isOtherCurrency) return null;
   const charges = sumAnnualFields(home, CHARGE_FIELDS);
   const councilTax = sumAnnualFields(home, ['councilTax']);
-  const addRunningCosts = (payment) => ({
-    amount: addAmounts(payment, charges.amount ?? '0', councilTax.amount ?? '0'),
-    unknownFields: [...charges.unknownFields, ...councilTax.unknownFields],
-  });
+  const unknownFields = [...charges.unknownFields, ...councilTax.unknownFields];
+
+  function addRunningCosts(payment) {
+    const amount = addAmounts(payment, charges.amount ?? '0', councilTax.amount ?? '0');
+    // With no mortgage, a lower bound of 0 would only be a missing value shown as 0.
+    const isKnown = isPositive(amount) || unknownFields.length === 0;
+    return { amount: isKnown ? amount : null, unknownFields };
+  }
+
   return {
     charges,
     councilTax,

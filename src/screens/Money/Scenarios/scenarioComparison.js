@@ -1,10 +1,8 @@
 import { filterRows, markBestCells } from '../../../lib/compare/bestCells';
-import { createMissingCell, createMoneyCell } from '../../../lib/compare/cells';
+import { createBalanceCell, createMissingCell, createMoneyCell } from '../../../lib/compare/cells';
 import {
   calculateResults,
   formatPercent,
-  getMagnitude,
-  isNegative,
   MAX_RATE_RISE,
   MISSING_VALUE,
   resolveBudget,
@@ -32,13 +30,10 @@ function createTermsCell({ budget, stress }, { t }) {
   };
 }
 
-function createBalanceCell({ budget, costs }, context) {
-  const value = costs?.cashBalance;
-  if (!value) return createMissingCell();
-  const cell = { ...createMoneyCell(getMagnitude(value), budget.currency, context), value };
-  return isNegative(value)
-    ? { ...cell, detail: context.t('compare:short'), tone: 'danger', isIneligible: true }
-    : { ...cell, detail: context.t('compare:leftOver') };
+function createCashBalanceCell({ budget, costs }, context) {
+  return costs?.cashBalance
+    ? createBalanceCell(costs.cashBalance, budget.currency, context)
+    : createMissingCell();
 }
 
 const defineCostRow = (key, getAmount = (costs) => costs[key]) => ({
@@ -67,7 +62,7 @@ const ROWS_BY_GROUP = {
     defineCostRow('tax', (costs) => costs.tax.total),
     defineCostRow('totalFees'),
     { ...defineCostRow('totalCash'), isTotal: true },
-    { key: 'cashBalance', best: 'highest', createCell: createBalanceCell },
+    { key: 'cashBalance', best: 'highest', createCell: createCashBalanceCell },
   ],
   monthly: [
     { key: 'payment', best: 'lowest', isTotal: true, createCell: createPaymentCellFactory(0) },
