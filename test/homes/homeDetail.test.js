@@ -33,6 +33,20 @@ describe('a saved home', () => {
     expect(screen.queryByText('Cash needed')).toBeNull();
   });
 
+  test('states the budget behind its badge when its region changes that budget', async () => {
+    await renderSavedHome({ region: 'wales' });
+
+    // 10% of 315,625 + 6% of the 90,625 above 225,000 + 3,000 of fees = the 40,000 saved.
+    expect(screen.getByText(/your budget for it is £315,625/)).toBeOnTheScreen();
+    expect(screen.getByText('£9,375 over budget')).toBeOnTheScreen();
+  });
+
+  test('states no budget of its own in the budget’s region', async () => {
+    await renderSavedHome();
+
+    expect(screen.queryByText(/your budget for it/)).toBeNull();
+  });
+
   test('is repriced by an offer', async () => {
     await renderSavedHome();
 

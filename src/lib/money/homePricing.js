@@ -17,6 +17,7 @@ function priceInOtherCurrency(purchase, regionRules) {
     monthlyPayment: null,
     stressedPayment: null,
     badge: null,
+    budgetLimit: null,
   };
 }
 
@@ -33,12 +34,13 @@ function priceInBudgetCurrency(purchase, regionRules, affordability) {
       ratePct: raiseRate(ratePct, MAX_RATE_RISE),
     }),
     badge: affordability && classifyPrice(purchase.price, affordability),
+    budgetLimit: affordability?.priceAfterCosts ?? null,
   };
 }
 
 /**
  * Returns `priceHome({price, offerPrice, region, isNewBuild})` for one buyer's budget.
- * A home takes its tax and default fees from its own region, and so does the limit behind its
+ * A home takes its tax and default fees from its own region, and so does the `budgetLimit` of its
  * badge: "Within budget" therefore never appears beside a shortfall. A home in another currency
  * gets only `price` and `tax`.
  */
