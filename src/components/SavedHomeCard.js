@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -88,13 +89,12 @@ function Summary({ home }) {
   );
 }
 
-/** A saved home with each buyer's rating; it opens the home. `onToggle` adds a checkbox. */
-export function SavedHomeCard({ home, isSelected = false, onToggle }) {
-  const { t } = useTranslation('homes');
+// Memoised: ticking one home renders every card of the list.
+const CardContent = memo(function CardContent({ home }) {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
-    <Card style={[styles.card, isSelected && styles.selected]}>
+    <>
       <Touchable
         onPress={() => navigation.navigate('HomeDetail', { propertyId: home.id })}
         style={styles.body}
@@ -104,6 +104,17 @@ export function SavedHomeCard({ home, isSelected = false, onToggle }) {
       </Touchable>
       <Divider />
       <Ratings home={home} />
+    </>
+  );
+});
+
+/** A saved home with each buyer's rating; it opens the home. `onToggle` adds a checkbox. */
+export function SavedHomeCard({ home, isSelected = false, onToggle }) {
+  const { t } = useTranslation('homes');
+  const styles = useStyles();
+  return (
+    <Card style={[styles.card, isSelected && styles.selected]}>
+      <CardContent home={home} />
       {onToggle && (
         <Checkbox
           label={t('saved.select', { address: home.address })}

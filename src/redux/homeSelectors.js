@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { mergeHome } from '../lib/homes';
 import { rankHomes } from '../lib/quiz';
@@ -6,7 +7,25 @@ import { selectPhotosByPropertyId } from './photoSelectors';
 import { selectPartner, selectRecord, selectRecords } from './records';
 import { selectUser } from './sessionSlice';
 
-const getSavedTimeMs = (home) => Date.parse(home.savedAt) || 0;
+const entryCache = new WeakMap();
+
+/** Returns `{home, savedAtMs}`. It is cached, so that an edit merges and renders only its home. */
+function getHomeEntry(sources) {
+  const { savedHome, property, ratings, photos } = sources;
+  const cached = entryCache.get(savedHome);
+  const isCurrent =
+    cached?.property === property &&
+    cached.photos === photos &&
+    shallowEqual(cached.ratings, ratings);
+  if (isCurrent) return cached;
+  const entry = {
+    ...sources,
+    home: mergeHome(sources),
+    savedAtMs: Date.parse(savedHome.savedAt) || 0,
+  };
+  entryCache.set(savedHome, entry);
+  return entry;
+}
 
 const selectRatingsByPropertyId = createSelector([selectRecords('rating')], (records) => {
   const ratingsByPropertyId = {};
@@ -28,7 +47,7 @@ export const selectSavedHomes = createSelector(
     Object.entries(savedHomes)
       .filter(([id, savedHome]) => !savedHome.isDeleted && properties[id])
       .map(([id, savedHome]) =>
-        mergeHome({
+        getHomeEntry({
           id,
           property: properties[id],
           savedHome,
@@ -36,7 +55,8 @@ export const selectSavedHomes = createSelector(
           photos: photos[id],
         }),
       )
-      .sort((first, second) => getSavedTimeMs(second) - getSavedTimeMs(first)),
+      .sort((first, second) => second.savedAtMs - first.savedAtMs)
+      .map(({ home }) => home),
 );
 
 export const selectSavedHomesById = createSelector(

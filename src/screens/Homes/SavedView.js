@@ -18,6 +18,9 @@ import { MIN_COMPARED_COUNT } from '../../lib/compare';
 import { selectPriorityIds, selectRaters, selectShortlist } from '../../redux/homeSelectors';
 
 const HOME_ENTITIES = ['property', 'savedHome', 'rating', 'photo'];
+// In screen heights. The default of 21 keeps about 100 cards mounted.
+const LIST_WINDOW_SIZE = 7;
+const INITIAL_CARD_COUNT = 6;
 
 const isHomeMutation = ({ entity }) => HOME_ENTITIES.includes(entity);
 
@@ -68,6 +71,8 @@ export function SavedView({ selectedIds, onToggle, onBrowse, onAdd }) {
   return (
     <FlatList
       data={homes}
+      initialNumToRender={INITIAL_CARD_COUNT}
+      windowSize={LIST_WINDOW_SIZE}
       contentContainerStyle={useListContentStyle()}
       ListHeaderComponent={
         <Column>
