@@ -44,6 +44,7 @@ module.exports = defineConfig({
     { name: 'e2e', testDir: 'test/e2e' },
     createScreenshotProject('light'),
     createScreenshotProject('dark'),
+    { name: 'benchmark', testDir: 'benchmarks', timeout: 600000 },
   ],
   webServer: [
     {
