@@ -11,9 +11,11 @@ Scores = NDArray[np.float64]
 
 
 class Bm25Index:
-    def __init__(self, documents: list[list[str]], *, length_normalization: float) -> None:
+    def __init__(
+        self, documents: list[list[str]], *, term_saturation: float, length_normalization: float
+    ) -> None:
         self._document_count = len(documents)
-        self._model = bm25s.BM25(b=length_normalization)
+        self._model = bm25s.BM25(k1=term_saturation, b=length_normalization)
         self._model.index(documents, show_progress=False)
 
     def score_terms(self, terms: list[str]) -> Scores:

@@ -3,7 +3,7 @@
 from collections import Counter
 from collections.abc import Iterable
 from dataclasses import dataclass
-from math import log10
+from math import log1p, log10
 
 from wordfreq import zipf_frequency
 
@@ -15,9 +15,11 @@ COMMON_ZIPF, RARE_ZIPF = 6.5, 3.0
 MIN_TERM_WEIGHT, MAX_TERM_WEIGHT = 1.0, 3.0
 # A term is specific once the guide uses it 10 ** this many times as often as everyday English.
 MIN_LOG_LIFT = 0.7
-MAX_TERM_SPECIFICITY, MAX_TOTAL_SPECIFICITY = 2.0, 3.0
-SPECIFICITY_WEIGHT = 0.45
-MIN_RELEVANCE = 0.4
+MAX_TERM_SPECIFICITY, MAX_TOTAL_SPECIFICITY = 2.0, 4.0
+MAX_MARGIN = 0.8
+# Weights relative to the question's total specificity.
+MARGIN_WEIGHT, MATCH_COUNT_WEIGHT, UNKNOWN_WEIGHT, OFF_TOPIC_WEIGHT = 3.5, 0.7, 6.0, 5.0
+MIN_RELEVANCE = 2.0
 
 
 @dataclass(frozen=True)
@@ -54,14 +56,19 @@ class RelevanceModel:
         return QuestionTerm(term, weight, specificity, is_in_guide=True)
 
     def is_relevant(
-        self, terms: list[QuestionTerm], *, matched_terms: list[QuestionTerm], similarity: float
+        self, terms: list[QuestionTerm], *, matched_terms: list[QuestionTerm], margin: float
     ) -> bool:
-        """`matched_terms` are in the topic's phrasings; `similarity` is to the closest of them."""
-        specificity = min(sum(term.specificity for term in matched_terms), MAX_TOTAL_SPECIFICITY)
-        unknown_weight = sum(term.weight for term in terms if not term.is_in_guide)
-        off_topic_weight = self._get_off_topic_weight(terms, matched_terms)
-        penalty = (unknown_weight + off_topic_weight) / sum(term.weight for term in terms)
-        return SPECIFICITY_WEIGHT * specificity + similarity - penalty >= MIN_RELEVANCE
+        """`matched_terms` are in the topic's phrasings; `margin` is its score minus the next."""
+        evidence = (
+            min(sum(term.specificity for term in terms), MAX_TOTAL_SPECIFICITY)
+            + MARGIN_WEIGHT * min(margin, MAX_MARGIN)
+            + MATCH_COUNT_WEIGHT * log1p(len(matched_terms))
+        )
+        penalty = (
+            UNKNOWN_WEIGHT * sum(term.weight for term in terms if not term.is_in_guide)
+            + OFF_TOPIC_WEIGHT * self._get_off_topic_weight(terms, matched_terms)
+        ) / sum(term.weight for term in terms)
+        return evidence - penalty >= MIN_RELEVANCE
 
     def _get_off_topic_weight(
         self, terms: list[QuestionTerm], matched_terms: list[QuestionTerm]
