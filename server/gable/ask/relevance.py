@@ -19,7 +19,7 @@ MAX_TERM_SPECIFICITY, MAX_TOTAL_SPECIFICITY = 2.0, 4.0
 MAX_MARGIN = 0.8
 # Weights relative to the question's total specificity.
 MARGIN_WEIGHT, MATCH_COUNT_WEIGHT, UNKNOWN_WEIGHT, OFF_TOPIC_WEIGHT = 3.5, 0.7, 6.0, 5.0
-MIN_RELEVANCE = 2.0
+MIN_RELEVANCE = 1.8
 
 
 @dataclass(frozen=True)
