@@ -20,10 +20,13 @@ function displayDueNotifications() {
   }
 }
 
+/** Playwright sets `GABLE_BLOCKS_NOTIFICATIONS`. */
+const getPermission = async () => (globalThis.GABLE_BLOCKS_NOTIFICATIONS ? 'denied' : 'granted');
+
 /** Notifications appear in `NotificationBanner` while the page is open. */
 export const notifications = {
-  getPermission: async () => 'granted',
-  requestPermission: async () => 'granted',
+  getPermission,
+  requestPermission: getPermission,
   schedule: async (notification) => scheduledById.set(notification.id, notification),
   show: async (notification) => emit('display', notification),
   listScheduled: async () => [...scheduledById.values()],

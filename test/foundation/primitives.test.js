@@ -1,7 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { Button, Notice, ProgressBar, ToastProvider, useToast } from '../../src/components/ui';
+import {
+  Button,
+  ComposerField,
+  Notice,
+  ProgressBar,
+  ToastProvider,
+  useToast,
+} from '../../src/components/ui';
 import '../../src/locales';
 import { ServicesContext } from '../../src/services/ServicesContext';
 
@@ -44,6 +51,14 @@ test('a labelled progress bar is an accessibility element', () => {
   renderComponent(<ProgressBar progress={0.4} label="Upload" />);
 
   expect(screen.getByRole('progressbar', { name: 'Upload' })).toHaveAccessibilityValue({ now: 40 });
+});
+
+test('an empty composer sets no line limit, which Android would keep', () => {
+  renderComponent(<ComposerField label="Message" value="" />);
+
+  const { rows, numberOfLines } = screen.getByLabelText('Message').props;
+
+  expect(rows ?? numberOfLines).toBeUndefined();
 });
 
 test('a toast runs its action', () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { selectBudget } from '../../src/redux/budgetSelectors';
 import { queueMessage } from '../../src/redux/messageQueue';
@@ -206,6 +207,27 @@ describe('sign-out', () => {
     await pressText('Sign out');
 
     expect(screen.getByText('Some changes haven’t synced')).toBeOnTheScreen();
+  });
+});
+
+describe('a sheet whose screen a tapped notification covers', () => {
+  beforeEach(async () => {
+    const { services } = await renderSettings();
+    await pressText('Priya');
+    fireEvent.changeText(screen.getByLabelText('Your name'), 'Priya Shah');
+    await act(async () => services.notifications.tap('/privacy'));
+  });
+
+  test('stays presented only on iOS', () => {
+    const titles = screen.queryAllByText('Change your name', { includeHiddenElements: true });
+
+    expect(titles).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  });
+
+  test('has its typed text when the user returns', async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(await screen.findByDisplayValue('Priya Shah')).toBeOnTheScreen();
   });
 });
 

@@ -1,8 +1,9 @@
 import { useEffect, useId, useLayoutEffect, useState } from 'react';
-import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { useIsScreenCovered } from '../../hooks/useIsScreenCovered';
 import { runAfterModalDismissal } from './runAfterModalDismissal';
 import { createThemedStyles } from './ThemeContext';
 
@@ -37,10 +38,13 @@ function useIsPresented() {
 export function Overlay({ label, onDismiss, style, children }) {
   const styles = useStyles();
   const isPresented = useIsPresented();
+  // A tapped notification can push a screen. Android then drops the dialog without telling React,
+  // so it is hidden and shown again. On iOS it stays above the new screen until it is closed.
+  const isHidden = useIsScreenCovered() && Platform.OS !== 'ios';
   return (
     <Modal
       aria-label={label}
-      visible={isPresented}
+      visible={isPresented && !isHidden}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

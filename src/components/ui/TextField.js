@@ -1,11 +1,13 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles, useTheme } from './ThemeContext';
+
+export const MAX_INPUT_FONT_SCALE = 2;
 
 /**
  * A labelled text input. Other props, `ref` included, go to the `TextInput`.
@@ -63,9 +65,12 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error || hint}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
           placeholderTextColor={colors.foregroundMuted}
-          selectionColor={colors.chartDeposit}
+          // Android paints the selection in this colour at full opacity; iOS tints with it.
+          selectionColor={Platform.OS === 'android' ? colors.accentBorder : colors.chartDeposit}
+          selectionHandleColor={colors.chartDeposit}
+          cursorColor={colors.chartDeposit}
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
