@@ -53,6 +53,15 @@ describe('a Scottish family', () => {
 
     expect(getTax()).toHaveTextContent(/8% additional home surcharge£27,200.*able to reclaim/);
   });
+
+  test('that buys first is short until the sale, though the sale covers the purchase', async () => {
+    await renderFamily();
+
+    editSituation(SALE, ['Will you own another home on completion day?']);
+
+    // Deposit 34,000 + tax 34,550 + fees 2,600, less savings of 5,000.
+    expect(screen.getByText('£66,150 short until you sell')).toBeOnTheScreen();
+  });
 });
 
 test('a Welsh downsizer paying cash gets a budget without an income', async () => {

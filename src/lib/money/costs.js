@@ -1,4 +1,4 @@
-import { addAmounts, subtractAmounts } from './arithmetic';
+import { addAmounts, isNegative, isPositive, subtractAmounts } from './arithmetic';
 import { calculateDeposit } from './deposit';
 import { calculateTransferTax } from './transferTax';
 
@@ -20,4 +20,16 @@ export function calculateCosts(budget, regionRules) {
     totalCash,
     cashBalance: availableCash === null ? null : subtractAmounts(availableCash, totalCash),
   };
+}
+
+/**
+ * Returns the cash that a mover who buys before selling lacks on completion day, when only the sale
+ * makes `costs.cashBalance` non-negative. Otherwise returns null.
+ */
+export function calculateShortfallBeforeSale(budget, costs) {
+  const isSaleLater =
+    budget.isAdditionalProperty && !budget.isInvestor && budget.saleProceeds !== null;
+  if (!isSaleLater || isNegative(costs.cashBalance)) return null;
+  const shortfall = subtractAmounts(costs.totalCash, budget.savings ?? '0');
+  return isPositive(shortfall) ? shortfall : null;
 }

@@ -6,7 +6,7 @@ export {
 } from './affordability';
 export * from './arithmetic';
 export * from './budget';
-export { calculateCosts } from './costs';
+export { calculateCosts, calculateShortfallBeforeSale } from './costs';
 export { getCurrency } from './currency';
 export { calculateDeposit, calculateDepositPct, isCashPurchase } from './deposit';
 export * from './format';

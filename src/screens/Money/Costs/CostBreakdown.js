@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Column, Divider, SectionHeader, Text } from '../../../components/ui';
 import { SPACING } from '../../../constants/theme';
 import { useMoneyFormat } from '../../../hooks/useMoneyFormat';
+import { calculateShortfallBeforeSale } from '../../../lib/money';
 import { AmountLine } from '../AmountLine';
 import { BalanceLine } from '../BalanceLine';
 import { describeCosts } from '../describeCosts';
@@ -33,6 +34,7 @@ function CostGroup({ group, dotColor, formatLine, testID, children }) {
 
 function Totals({ budget, costs, formatLine }) {
   const { t } = useTranslation('money');
+  const shortfall = calculateShortfallBeforeSale(budget, costs);
   return (
     <Column gap="sm">
       <AmountLine kind="total" label={t('costs.totalCash')} amount={formatLine(costs.totalCash)} />
@@ -47,6 +49,13 @@ function Totals({ budget, costs, formatLine }) {
           />
         ))}
       {costs.cashBalance && <BalanceLine cashBalance={costs.cashBalance} format={formatLine} />}
+      {shortfall && (
+        <AmountLine
+          kind="negative"
+          label={t('balance.shortBeforeSaleLabel')}
+          amount={formatLine(shortfall)}
+        />
+      )}
     </Column>
   );
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Column, createThemedStyles, Row, Text } from '../../../components/ui';
+import { Column, createThemedStyles, HeroBadge, Row, Text } from '../../../components/ui';
 import { RADII, SPACING } from '../../../constants/theme';
 import { useMoneyFormat } from '../../../hooks/useMoneyFormat';
-import { hasPence, isPositive } from '../../../lib/money';
+import { calculateShortfallBeforeSale, hasPence, isPositive } from '../../../lib/money';
 import { getTaxName } from '../describeCosts';
 import { BalanceBadge, NoResultBadge, ResultHero } from '../ResultHero';
 import { DOT_SIZE, SeriesDot } from '../SeriesDot';
@@ -47,6 +47,22 @@ function Legend({ series, format }) {
   );
 }
 
+function CostsBadge({ form, costs }) {
+  const { t } = useTranslation('money');
+  const format = useMoneyFormat();
+  if (!costs) return <NoResultBadge form={form} prompt={t('costs.enterPrice')} />;
+  const shortfall = calculateShortfallBeforeSale(form.budget, costs);
+  if (!shortfall) return <BalanceBadge cashBalance={costs.cashBalance} />;
+  const amount = format(shortfall, { showPence: hasPence(shortfall) });
+  return (
+    <HeroBadge
+      icon="alert-circle"
+      iconColor="heroTax"
+      label={t('balance.shortBeforeSale', { amount })}
+    />
+  );
+}
+
 export function CostsHero({ form, results: { costs }, isCompact }) {
   const { t } = useTranslation('money');
   const format = useMoneyFormat();
@@ -62,13 +78,7 @@ export function CostsHero({ form, results: { costs }, isCompact }) {
       isCompact={isCompact}
       label={t('costs.totalCash')}
       figure={formatFigure(costs?.totalCash)}
-      badge={
-        costs ? (
-          <BalanceBadge cashBalance={costs.cashBalance} />
-        ) : (
-          <NoResultBadge form={form} prompt={t('costs.enterPrice')} />
-        )
-      }
+      badge={<CostsBadge form={form} costs={costs} />}
     >
       <StackedBar series={series} isCompact={isCompact} />
       {!isCompact && <Legend series={series} format={formatFigure} />}
