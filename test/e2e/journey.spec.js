@@ -23,7 +23,7 @@ async function fetchRecords({ token }, entity) {
   return changes.filter((change) => change.entity === entity).map(({ fields }) => fields);
 }
 
-test('acceptance 1: onboarding gives seven unstarted stages, and no homes or documents', async ({
+test('acceptance check 1: onboarding gives seven unstarted stages, and no homes or documents', async ({
   page,
 }) => {
   await openApp(page, { session: await createSession(createEmail()) });
@@ -47,7 +47,7 @@ test('acceptance 1: onboarding gives seven unstarted stages, and no homes or doc
   await expect(page.getByText('No documents yet')).toBeVisible();
 });
 
-test('acceptance 5: ticking both tasks finishes the stage and Home shows the next task', async ({
+test('acceptance check 5: ticking both tasks finishes the stage and Home shows the next task', async ({
   page,
 }) => {
   const session = await createAccount();
@@ -69,7 +69,7 @@ test('acceptance 5: ticking both tasks finishes the stage and Home shows the nex
   await expect.poll(() => fetchRecords(session, 'stage')).toContainEqual({ status: 'done' });
 });
 
-test('acceptance 11: a task added offline appears at once and syncs on reconnection', async ({
+test('acceptance check 11: a task added offline appears at once and syncs on reconnection', async ({
   page,
 }) => {
   const session = await createAccount();

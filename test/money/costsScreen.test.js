@@ -1,5 +1,6 @@
 import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
+import { waitForModalDismissal } from '../support/renderApp';
 import { COUPLE_FIELDS, INVESTOR, TWO_BAND_RULES } from './fixtures';
 import {
   fillField,
@@ -153,6 +154,7 @@ describe('a change of region', () => {
     await renderMoney({ budget: COUPLE_FIELDS });
 
     chooseRegion('Ireland');
+    await waitForModalDismissal();
     pressText('Switch to euros');
 
     expect(getFigure()).toHaveTextContent('€40,650');
@@ -162,6 +164,7 @@ describe('a change of region', () => {
     await renderMoney({ budget: COUPLE_FIELDS });
 
     chooseRegion('Ireland');
+    await waitForModalDismissal();
     pressText('Cancel');
 
     expect(getFigure()).toHaveTextContent('£36,750');
@@ -207,4 +210,13 @@ describe('the shared PDF', () => {
 
     expect(await screen.findByText(/Couldn’t make the PDF/)).toBeOnTheScreen();
   });
+});
+
+test('gives the tax authority’s address when no browser can open it', async () => {
+  const { services } = await renderMoney();
+  services.links.openWebPage.mockRejectedValue(new Error('No browser is installed'));
+
+  pressText('See the rates at HMRC');
+
+  expect(await screen.findByText(/You can find it at https:/)).toBeOnTheScreen();
 });

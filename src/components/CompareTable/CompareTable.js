@@ -52,7 +52,10 @@ export function CompareTable({ columns, groups, footer, onEditCell }) {
   return (
     <Column fill gap="none">
       <ColumnHeaders columns={columns} layout={layout} />
-      <ScrollView contentContainerStyle={[useListContentStyle(), layout.styles.margin]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[useListContentStyle(), layout.styles.margin]}
+      >
         <Toolbar
           isDifferencesOnly={isDifferencesOnly}
           onChangeDifferencesOnly={setIsDifferencesOnly}

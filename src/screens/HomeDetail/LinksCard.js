@@ -1,21 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, ListCard, ListItem, useToast } from '../../components/ui';
+import { Icon, ListCard, ListItem } from '../../components/ui';
 import { useSavedHomeActions } from '../../hooks/useSavedHomeActions';
-import { useServices } from '../../services/ServicesContext';
+import { useWebPageOpener } from '../../hooks/useWebPageOpener';
 
 export function LinksCard({ home, agentName, onRemoved }) {
   const { t } = useTranslation('homes');
   const navigation = useNavigation();
-  const { links } = useServices();
-  const showToast = useToast();
+  const openWebPage = useWebPageOpener(t('detail.linkFailed'));
   const { removeWithUndo } = useSavedHomeActions();
   if (!home.listingUrl && !home.isSaved) return null;
-
-  function openListing() {
-    links.openWebPage(home.listingUrl).catch(() => showToast({ message: t('detail.linkFailed') }));
-  }
 
   function removeHome() {
     removeWithUndo(home.id);
@@ -31,7 +26,7 @@ export function LinksCard({ home, agentName, onRemoved }) {
           title={t('detail.openListing')}
           subtitle={agentName}
           trailing={<Icon name="open-outline" size={18} color="outline" />}
-          onPress={openListing}
+          onPress={() => openWebPage(home.listingUrl)}
         />
       )}
       {home.isSaved && (

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { BottomSheet, Button, Column, Divider, ListItem, Notice, Row } from '../../components/ui';
+import { BottomSheet, Column, Divider, ListItem, Notice } from '../../components/ui';
 import { addPhoto } from '../../redux/photoActions';
 import { useServices } from '../../services/ServicesContext';
 
@@ -14,16 +14,8 @@ function CameraDeniedNotice() {
       tone="warning"
       title={t('photos.cameraDenied.title')}
       message={t('photos.cameraDenied.message')}
-    >
-      <Row>
-        <Button
-          isCompact
-          variant="text"
-          title={t('common:actions.openSettings')}
-          onPress={() => links.openSettings()}
-        />
-      </Row>
-    </Notice>
+      actions={[{ title: t('common:actions.openSettings'), onPress: () => links.openSettings() }]}
+    />
   );
 }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { Button, Notice, Row } from '../../components/ui';
+import { Notice } from '../../components/ui';
 import { deletePhoto, retryPhotoUpload } from '../../redux/photoActions';
 
 /** Shows the oldest photo that the server refused, with its reason, to retry or discard. */
@@ -16,21 +16,13 @@ export function RejectedPhotoNotice({ photos, style }) {
       title={t('photos.rejected')}
       message={photo.rejectionMessage}
       style={style}
-    >
-      <Row wrap gap="none">
-        <Button
-          isCompact
-          variant="dangerText"
-          title={t('common:actions.tryAgain')}
-          onPress={() => dispatch(retryPhotoUpload(photo.id))}
-        />
-        <Button
-          isCompact
-          variant="dangerText"
-          title={t('photos.discard')}
-          onPress={() => dispatch(deletePhoto(photo.id))}
-        />
-      </Row>
-    </Notice>
+      actions={[
+        {
+          title: t('common:actions.tryAgain'),
+          onPress: () => dispatch(retryPhotoUpload(photo.id)),
+        },
+        { title: t('photos.discard'), onPress: () => dispatch(deletePhoto(photo.id)) },
+      ]}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice';
-import { Button, Notice, Row } from '../../components/ui';
+import { Notice } from '../../components/ui';
 import { useNotificationSettings } from '../../hooks/useNotificationSettings';
 
 /** Renders only while reminders cannot alert: switched off in the app, or blocked by the phone. */
@@ -16,15 +16,7 @@ export function ReminderNotice({ onOpenSettings }) {
       icon="notifications-off-outline"
       title={t('reminder.muted.title')}
       message={t('reminder.muted.message')}
-    >
-      <Row>
-        <Button
-          isCompact
-          variant="text"
-          title={t('reminder.muted.action')}
-          onPress={onOpenSettings}
-        />
-      </Row>
-    </Notice>
+      actions={[{ title: t('reminder.muted.action'), onPress: onOpenSettings }]}
+    />
   );
 }

@@ -49,11 +49,6 @@ export function MoneyScreen({ navigation, route }) {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [route.params]);
 
-  function showSheet(sheet) {
-    Keyboard.dismiss();
-    setOpenSheet(sheet);
-  }
-
   function selectTool(nextTool) {
     Keyboard.dismiss();
     navigation.setParams({ tool: nextTool });
@@ -67,7 +62,7 @@ export function MoneyScreen({ navigation, route }) {
   const toolProps = { form, results, onSelectTool: selectTool };
   const saveProps = {
     disabled: !results[calculator?.resultName],
-    onPress: () => showSheet('save'),
+    onPress: () => setOpenSheet('save'),
   };
 
   return (
@@ -88,7 +83,7 @@ export function MoneyScreen({ navigation, route }) {
         <IconButton
           icon="bookmarks-outline"
           label={t('scenarios.title')}
-          onPress={() => showSheet('list')}
+          onPress={() => setOpenSheet('list')}
         />
       </TabHeader>
       <SegmentedControl

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { BottomSheet, Button, Icon, Notice, Row, Text, useToast } from '../../components/ui';
-import { useServices } from '../../services/ServicesContext';
+import { BottomSheet, Button, Icon, Notice, Row, Text } from '../../components/ui';
+import { useWebPageOpener } from '../../hooks/useWebPageOpener';
 import { SchemeBadges } from './SchemeBadges';
 import { formatCalendarDate, useSchemeText } from './useSchemeText';
 
@@ -31,19 +31,12 @@ function CheckRow({ outcome, text }) {
 
 export function SchemeSheet({ result, onAnswer, onClose }) {
   const { t } = useTranslation('schemes');
-  const { links } = useServices();
-  const showToast = useToast();
   const { describeCheck, benefitText } = useSchemeText(result);
   const { scheme, checks, missingFacts } = result;
+  const openWebPage = useWebPageOpener(t('detail.linkFailed', { url: scheme.url }));
   const hasQuestions = missingFacts.length > 0;
   // An unanswered question is irrelevant once another rule has excluded the scheme.
   const visibleChecks = checks.filter(({ outcome }) => hasQuestions || outcome !== 'unknown');
-
-  function openOfficialPage() {
-    links
-      .openWebPage(scheme.url)
-      .catch(() => showToast({ message: t('detail.linkFailed', { url: scheme.url }) }));
-  }
 
   return (
     <BottomSheet
@@ -62,7 +55,7 @@ export function SchemeSheet({ result, onAnswer, onClose }) {
             variant={hasQuestions ? 'text' : 'primary'}
             trailingIcon="open-outline"
             title={t('detail.officialLink')}
-            onPress={openOfficialPage}
+            onPress={() => openWebPage(scheme.url)}
           />
         </>
       }

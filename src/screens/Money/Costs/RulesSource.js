@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Disclaimer } from '../../../components/ui';
-import { useServices } from '../../../services/ServicesContext';
+import { useWebPageOpener } from '../../../hooks/useWebPageOpener';
 import { describeRules } from '../describeCosts';
 
 export function RulesSource({ rules }) {
   const { t } = useTranslation('money');
-  const { links } = useServices();
+  const openWebPage = useWebPageOpener(t('tax.linkFailed', { url: rules.authorityUrl }));
   return (
     <Column gap="none">
       <Disclaimer>{describeRules(rules, t)}</Disclaimer>
@@ -17,7 +17,7 @@ export function RulesSource({ rules }) {
           variant="text"
           trailingIcon="open-outline"
           title={t('tax.source', { authority: rules.authorityName })}
-          onPress={() => links.openWebPage(rules.authorityUrl)}
+          onPress={() => openWebPage(rules.authorityUrl)}
         />
       )}
     </Column>
