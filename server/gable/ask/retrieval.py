@@ -16,6 +16,8 @@ ANSWER_WEIGHT, BIGRAM_WEIGHT = 0.5, 0.6
 # Weights relative to the best BM25 score, which is scaled to 1.
 COVERAGE_WEIGHT, SIMILARITY_WEIGHT, STAGE_WEIGHT, REGION_WEIGHT = 0.9, 0.8, 0.35, 0.45
 ANSWER_ONLY_COVERAGE = 0.6
+# A question this similar to one of the best topic's phrasings is never declined.
+MIN_PARAPHRASE_SIMILARITY = 0.9
 MAX_RELATED_COUNT, MIN_RELATED_SCORE_RATIO = 2, 0.7
 
 
@@ -76,16 +78,19 @@ class TopicRetriever:
         if not phrasing_scores.any():
             return None
         wording = self.analyzer.extract_all_terms(words)
+        similarities = self._score_wording(wording)
         scores = (
             self._score_terms(terms, phrasing_scores, build_bigrams(wording))
-            + SIMILARITY_WEIGHT * self._score_wording(wording)
+            + SIMILARITY_WEIGHT * similarities
             + STAGE_WEIGHT * np.array([stage_index in topic.stages for topic in self._topics])
             + REGION_WEIGHT * np.array([region in topic.regions for topic in self._topics])
         )
         best, *runners_up = np.argsort(-scores, kind="stable")[: MAX_RELATED_COUNT + 1]
         matched_terms = list(compress(terms, phrasing_scores[:, best]))
         margin = float(scores[best] - scores[runners_up[0]])
-        if not self._relevance_model.is_relevant(terms, matched_terms=matched_terms, margin=margin):
+        if similarities[best] < MIN_PARAPHRASE_SIMILARITY and not self._relevance_model.is_relevant(
+            terms, matched_terms=matched_terms, margin=margin
+        ):
             return None
         min_related_score = MIN_RELATED_SCORE_RATIO * scores[best]
         related_topics = [self._topics[i] for i in runners_up if scores[i] >= min_related_score]

@@ -104,6 +104,10 @@ async def test_long_background_does_not_hide_the_question(get_answer):
     assert answer.title == "Is Japanese knotweed a deal-breaker?"
 
 
+async def test_phrasing_shared_between_close_topics_is_answered(get_answer):
+    assert (await get_answer("what is a lease")).is_answered
+
+
 async def test_unknown_incidental_words_do_not_decline_a_question(get_answer):
     answer = await get_answer(
         "my sister the beekeeper noticed cracks beside the pantry, could it be subsidence"
