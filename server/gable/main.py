@@ -5,6 +5,7 @@ from typing import Any
 from fastapi import FastAPI
 
 from gable.body_limits import BodyLimitMiddleware
+from gable.cache_control import NoStoreMiddleware
 from gable.context import AppContext
 from gable.error_handlers import register_error_handlers
 from gable.errors import ErrorResponse
@@ -45,6 +46,7 @@ def create_app(context: AppContext) -> FastAPI:
     )
     app.state.context = context
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.include_router(create_api_router())
     register_error_handlers(app)
     return app

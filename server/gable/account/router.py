@@ -42,10 +42,7 @@ async def export_account(
     return StreamingResponse(
         stream_archive(export, storage=context.storage),
         media_type=ZIP_MEDIA_TYPE,
-        headers={
-            "Content-Disposition": 'attachment; filename="gable-export.zip"',
-            "Cache-Control": "no-store",
-        },
+        headers={"Content-Disposition": 'attachment; filename="gable-export.zip"'},
     )
 
 

@@ -47,7 +47,6 @@ async def download_document(
         await context.storage.open(document.storage_path),
         media_type=document.mime_type,
         headers={
-            "Cache-Control": "no-store",
             "Content-Disposition": format_content_disposition(document.name),
             "Content-Length": str(document.size_bytes),
             "X-Content-Type-Options": "nosniff",

@@ -72,3 +72,7 @@ async def test_name_change_leaves_the_shared_journeys_region(buyer, create_clien
     await put_profile(partner, displayName="Thomas", region="wales")
 
     assert (await buyer.get_records("journey"))["current"]["region"] == "england"
+
+
+async def test_response_may_not_be_cached(buyer):
+    assert (await buyer.get("/me")).headers["Cache-Control"] == "no-store"
