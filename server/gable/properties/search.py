@@ -1,10 +1,12 @@
 """The listings feed. A result set has one currency, so prices are always comparable."""
 
+from datetime import timedelta
 from typing import Any
 
 from sqlalchemy import Integer, Numeric, Row, Select, String, false, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from gable.clock import get_current_time
 from gable.properties.areas import choose_currency, create_area_key, find_aliases
 from gable.properties.cursors import Cursor, SortKeys
 from gable.properties.filters import create_filter_conditions, validate_price_range
@@ -15,6 +17,8 @@ from gable.regions.types import Region
 
 # Counting stops here, so that its cost does not grow with the feed.
 MAX_TOTAL_COUNT = 1000
+# Bounds the cost of looking for a score that few listings reach. It changes no result.
+TOP_SCORE_WINDOW = timedelta(days=7)
 
 LISTING_COLUMNS = [Property.__table__.c[name] for name in Listing.model_fields]
 DATE_KEYS: SortKeys = {"listed_at": Property.listed_at, "id": Property.id}
@@ -70,11 +74,15 @@ async def load_best_matches(
 ) -> Rows:
     score = create_match_score(query.priority_ids)
     # Sorting by score reads every match. Without an area that is the whole feed, so first try to
-    # fill the page from the highest remaining score alone, in index order.
+    # fill the page, in index order, with recent listings of the highest remaining score.
     if not query.area:
-        max_score = sum(RANK_WEIGHTS[: len(query.priority_ids)])
-        top_score = Cursor.decode(query.cursor).score if query.cursor else max_score
-        top_ids = matching_ids.where(score == top_score)
+        top_score, newest_time = sum(RANK_WEIGHTS[: len(query.priority_ids)]), get_current_time()
+        if query.cursor:
+            cursor = Cursor.decode(query.cursor)
+            top_score, newest_time = cursor.score, cursor.listed_at
+        top_ids = matching_ids.where(
+            score == top_score, Property.listed_at >= newest_time - TOP_SCORE_WINDOW
+        )
         rows = await load_sorted_rows(session, top_ids, query, sort_keys=DATE_KEYS)
         if len(rows) > query.limit:
             return rows

@@ -16,6 +16,7 @@ from tests.properties.feed import (
     build_listing,
     encode_listings,
     get_page,
+    import_lines,
     list_external_ids,
 )
 
@@ -49,6 +50,36 @@ async def test_update_changes_price_and_keeps_id_and_listing_date(context, buyer
     await add_listings(context, build_listing("a", price=290000))
 
     assert (await get_page(buyer))["items"] == [original | {"price": "290000"}]
+
+
+async def test_import_stores_every_value_unchanged(context, buyer):
+    listing = build_listing(
+        "null",
+        address="Tŷ \"Gwyn\" \\ 100% '🏡' :batch",
+        price="100000000",
+        floorAreaSqm="72.55",
+        groundRent="0",
+        isNewBuild=False,
+        features=[],
+        photoUrls=["/é.jpg"],
+        listingUrl="https://example.com/" + "a" * 1980,
+        lat=53.4134212345,
+        listedAt="2026-06-01T12:00:00.123Z",
+    )
+
+    await add_listings(context, listing)
+
+    [item] = (await get_page(buyer))["items"]
+    expected = {name: value for name, value in listing.items() if name != "town"}
+    assert {name: item[name] for name in expected} == expected
+
+
+async def test_import_stores_number_with_exponent(context, buyer):
+    line = encode_listings(build_listing("a"))[0].replace(b'"300000"', b"3.25e5")
+
+    await import_lines(context, [line])
+
+    assert [item["price"] for item in (await get_page(buyer))["items"]] == ["325000"]
 
 
 async def test_bad_row_after_written_batch_changes_nothing(context, buyer, monkeypatch):

@@ -33,7 +33,7 @@ from gable.properties.importing.rows import ListingRow
 from gable.properties.models import Property
 from gable.properties.revisions import increment_feed_revision
 
-BATCH_SIZE = 250
+BATCH_SIZE = 1000
 
 IMPORTED_COLUMNS = [
     column
