@@ -7,6 +7,7 @@ import pytest
 from httpx2 import ASGITransport, AsyncClient
 from websockets.asyncio.client import connect
 
+from benchmarks.in_process import run_server
 from dev.database import create_temporary_database
 from dev.logins import create_onboarded_user
 from dev.mail import FakeMailer
@@ -22,7 +23,7 @@ from gable.migrations import migrate_database
 from gable.models import metadata
 from gable.storage import DiskFileStorage
 from tests.factories import build_profile
-from tests.support import Socket, UserClient, run_server
+from tests.support import Socket, UserClient
 
 
 @pytest.fixture(scope="session")

@@ -2,15 +2,10 @@
 
 import asyncio
 import json
-import socket
-from contextlib import asynccontextmanager, contextmanager
 from unittest.mock import AsyncMock, patch
 
-import uvicorn
 from httpx2 import ASGITransport, AsyncClient
-from sqlalchemy import event
 
-from gable.main import UVICORN_OPTIONS
 from tests.factories import build_mutation
 
 RECEIVE_TIMEOUT_SECONDS = 10
@@ -70,32 +65,6 @@ class Socket:
     async def wait_for_close_code(self):
         await asyncio.wait_for(self.connection.wait_closed(), RECEIVE_TIMEOUT_SECONDS)
         return self.connection.close_code
-
-
-@asynccontextmanager
-async def run_server(app):
-    """Serve `app` on the current event loop, without jobs, and yield its `host:port`."""
-    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None, **UVICORN_OPTIONS))
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        task = asyncio.create_task(server.serve([listener]))
-        yield f"127.0.0.1:{listener.getsockname()[1]}"
-        server.should_exit = True
-        await task
-
-
-@contextmanager
-def record_queries(engine):
-    """Yield a list that collects each SQL statement executed in the block."""
-    statements = []
-
-    def record_statement(connection, cursor, statement, *arguments):
-        statements.append(statement)
-
-    event.listen(engine.sync_engine, "before_cursor_execute", record_statement)
-    try:
-        yield statements
-    finally:
-        event.remove(engine.sync_engine, "before_cursor_execute", record_statement)
 
 
 def skip_transaction_callbacks():

@@ -1,5 +1,6 @@
 import logging
 from collections.abc import Sequence
+from uuid import uuid4
 
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -41,6 +42,8 @@ async def copy_document(
         return
     session.add(
         Document(
+            # The ORM sends one INSERT for each row whose primary key is left to its default.
+            id=uuid4(),
             owner_id=new_owner.id,
             stage_index=document.stage_index,
             name=document.name,

@@ -5,6 +5,7 @@ import pytest
 from sqlalchemy import update
 from typer.testing import CliRunner
 
+from benchmarks.in_process import record_queries
 from dev.push import FakePushGateway
 from gable.alerts import delivery, jobs
 from gable.alerts.jobs import run_due_alerts
@@ -15,7 +16,6 @@ from gable.properties.importing.reader import read_rows
 from gable.properties.importing.rows import create_listing_id
 from gable.properties.importing.writer import import_listings
 from tests.properties.feed import add_listings, build_listing, encode_listings, list_external_ids
-from tests.support import record_queries
 
 
 class FailingPushGateway(FakePushGateway):

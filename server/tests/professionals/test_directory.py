@@ -4,12 +4,12 @@ from uuid import UUID
 import pytest
 from sqlalchemy import update
 
+from benchmarks.in_process import record_queries
 from gable.clock import get_current_time
 from gable.professionals import directory
 from gable.professionals.models import ProfessionalProfile
 from gable.users.models import User
 from tests.professionals.factories import save_profile
-from tests.support import record_queries
 
 STOCKPORT = {"lat": 53.41, "lng": -2.158}
 

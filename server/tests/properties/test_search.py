@@ -4,13 +4,13 @@ from pathlib import Path
 import pytest
 from sqlalchemy import select
 
+from benchmarks.in_process import record_queries
 from gable.properties import search
 from gable.properties.importing.rows import create_listing_id
 from gable.properties.models import Property
 from gable.properties.priorities import create_match_score
 from tests.factories import save_manual_home
 from tests.properties.feed import add_listings, build_listing, get_page, list_external_ids
-from tests.support import record_queries
 
 PRIORITY_CASES = json.loads(Path(__file__).with_name("priority_cases.json").read_text())
 

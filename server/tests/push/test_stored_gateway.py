@@ -5,12 +5,12 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import func, select, update
 
+from benchmarks.in_process import record_queries
 from gable.clock import get_current_time
 from gable.push.gateway import NewNotification
 from gable.push.jobs import delete_old_notifications
 from gable.push.models import PendingNotification
 from gable.push.stored_gateway import StoredPushGateway
-from tests.support import record_queries
 
 SETTINGS_PATH = "/me/notification-settings"
 CONTENT = {"kind": "alert", "title": "New match", "body": "14 Alder Road", "route": "/alerts"}

@@ -1,9 +1,9 @@
 import pytest
 from fastapi import FastAPI
 
+from benchmarks.in_process import run_server
 from dev.routers.social import router
 from dev.social import create_stand_in_settings
-from tests.support import run_server
 
 
 @pytest.fixture(scope="session")

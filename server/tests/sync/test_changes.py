@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 import pytest
 from sqlalchemy import update
 
+from benchmarks.in_process import record_queries
 from gable.properties.models import Property
 from gable.sync.cursors import invalidate_cursors
 from tests.factories import (
@@ -12,7 +13,6 @@ from tests.factories import (
     link_partners,
     save_manual_home,
 )
-from tests.support import record_queries
 
 
 async def test_new_journey_has_seven_unstarted_stages(buyer):

@@ -4,11 +4,11 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import delete, func, select
 
+from benchmarks.in_process import record_queries
 from gable.threads.deletion import leave_threads
 from gable.threads.models import Thread
 from gable.users.models import User
 from tests.factories import link_partners
-from tests.support import record_queries
 from tests.threads.factories import (
     OUTSIDER_KINDS,
     build_message,
