@@ -93,13 +93,15 @@ export function BottomSheet({ title, onClose, hasUnsavedChanges = false, footer,
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, elevation }) => ({
   overlay: { justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
+    ...elevation.card,
+    borderBottomWidth: 0,
   },
   handle: {
     alignSelf: 'center',

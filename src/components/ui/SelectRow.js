@@ -17,7 +17,14 @@ export function DisclosureRow({ label, valueLabel, hint, icon, onPress }) {
       subtitle={hint}
       onPress={onPress}
       value={valueLabel}
-      trailing={<Icon name="chevron-down" size={16} color="accent" style={styles.chevron} />}
+      trailing={
+        <Icon
+          name="chevron-down"
+          size={16}
+          color="accent"
+          style={[styles.chevron, hint && styles.besideValue]}
+        />
+      }
     />
   );
 }
@@ -51,4 +58,5 @@ export function SelectRow({ label, hint, icon, options, value, onChange }) {
 
 const styles = StyleSheet.create({
   chevron: { marginLeft: -SPACING.sm },
+  besideValue: { alignSelf: 'flex-start', marginTop: 3 },
 });
