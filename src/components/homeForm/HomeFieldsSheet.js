@@ -26,7 +26,7 @@ export function HomeFieldsSheet({ home, fields, onClose }) {
         <Button
           title={t('actions.save')}
           disabled={form.isBlocked}
-          onPress={() => form.submit(saveChanges)}
+          onPress={() => form.submitDraft(saveChanges)}
         />
       }
     >

@@ -30,7 +30,7 @@ export function useHomeForm(home, fields) {
   }
 
   /** Calls `onValid(changes)`, or reveals the errors. */
-  function submit(onValid) {
+  function submitDraft(onValid) {
     setHasSubmitted(true);
     if (isValid) onValid(changes);
   }
@@ -44,6 +44,6 @@ export function useHomeForm(home, fields) {
     hasVisibleError: fields.some((field) => getError(field) || entries.entryByName[field]?.message),
     getError,
     setValue: (field, value) => setEdits((current) => ({ ...current, [field]: value })),
-    submit,
+    submitDraft,
   };
 }

@@ -34,7 +34,8 @@ export function NumberField({
 }) {
   const { t } = useTranslation('numberFields');
   const [focusedText, setFocusedText] = useState(null);
-  const read = (text) => readEntry(text, { readText: notation.readText, limits, isRequired });
+  const readFieldText = (text) =>
+    readEntry(text, { readText: notation.readText, limits, isRequired });
   const getRestingText = (format) => invalidEntry?.text ?? (value == null ? '' : format(value));
 
   function getMessage(reason) {
@@ -44,7 +45,7 @@ export function NumberField({
   }
 
   function handleChangeText(text) {
-    const entry = read(text);
+    const entry = readFieldText(text);
     setFocusedText(text);
     if (entry.reason) {
       onChangeInvalidEntry({ text, message: entry.isPending ? null : getMessage(entry.reason) });
@@ -62,7 +63,7 @@ export function NumberField({
   function reportPendingEntry() {
     if (!invalidEntry || invalidEntry.message) return;
     const { text } = invalidEntry;
-    onChangeInvalidEntry({ text, message: getMessage(read(text).reason) });
+    onChangeInvalidEntry({ text, message: getMessage(readFieldText(text).reason) });
   }
 
   function handleBlur(event) {

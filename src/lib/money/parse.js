@@ -28,7 +28,7 @@ const AMOUNT_FORMATS = [
 const AMBIGUOUS_DOT = /^[1-9]\d{0,2}\.\d{3}$/;
 const UNFINISHED_GROUP = /^[1-9]\d{0,2}([,. ])(?:\d{3}\1)*\d{0,2}$/;
 
-const refuse = (reason) => ({ value: null, reason });
+const createRefusal = (reason) => ({ value: null, reason });
 
 /** Removes the invisible direction marks that copied text carries, and unifies whitespace. */
 const normalizeText = (text) =>
@@ -49,16 +49,17 @@ const joinParts = ([, integerPart, fraction]) =>
   parseDecimal(`0${integerPart.replace(/\D/g, '')}.${fraction || '0'}`);
 
 function readAmountDigits(digits, suffix) {
-  if (!/\d/.test(digits)) return refuse(suffix || digits.length > 1 ? 'notNumber' : 'incomplete');
-  if (!suffix && AMBIGUOUS_DOT.test(digits)) return refuse('ambiguous');
+  if (!/\d/.test(digits))
+    return createRefusal(suffix || digits.length > 1 ? 'notNumber' : 'incomplete');
+  if (!suffix && AMBIGUOUS_DOT.test(digits)) return createRefusal('ambiguous');
   const match = AMOUNT_FORMATS.map((format) => format.exec(digits)).find(Boolean);
-  if (!match) return refuse(UNFINISHED_GROUP.test(digits) ? 'incomplete' : 'grouping');
+  if (!match) return createRefusal(UNFINISHED_GROUP.test(digits) ? 'incomplete' : 'grouping');
   // Without a suffix, a third digit after the separator may be a mistyped thousands group.
   if (!suffix && match[2]?.length > 2) {
-    return refuse(digits.includes('.') ? 'tooManyDecimals' : 'grouping');
+    return createRefusal(digits.includes('.') ? 'tooManyDecimals' : 'grouping');
   }
   const amount = joinParts(match) * (SUFFIX_MULTIPLIERS[suffix] ?? 1n);
-  if (amount !== roundDown(amount, 2)) return refuse('tooManyDecimals');
+  if (amount !== roundDown(amount, 2)) return createRefusal('tooManyDecimals');
   return { value: formatTrimmed(amount) };
 }
 
@@ -66,11 +67,11 @@ function readAmountDigits(digits, suffix) {
 export function readAmount(rawText) {
   const text = normalizeText(rawText);
   const reason = findCommonRefusal(text);
-  if (reason) return refuse(reason);
+  if (reason) return createRefusal(reason);
   const match = AMOUNT_PATTERN.exec(text);
-  if (!match) return refuse('notNumber');
+  if (!match) return createRefusal('notNumber');
   const [, leadingMarker, digits, suffix, trailingMarker] = match;
-  if (leadingMarker && trailingMarker) return refuse('notNumber');
+  if (leadingMarker && trailingMarker) return createRefusal('notNumber');
   const currency = CURRENCY_BY_MARKER[leadingMarker ?? trailingMarker] ?? null;
   return { ...readAmountDigits(digits, suffix), currency };
 }
@@ -78,22 +79,22 @@ export function readAmount(rawText) {
 export function readPercent(rawText) {
   const text = normalizeText(rawText);
   const reason = findCommonRefusal(text);
-  if (reason) return refuse(reason);
+  if (reason) return createRefusal(reason);
   const match = PLAIN_FORMAT.exec(text.replace(/ ?%$/, ''));
-  if (!match) return refuse('notNumber');
-  return /\d/.test(text) ? { value: formatTrimmed(joinParts(match)) } : refuse('incomplete');
+  if (!match) return createRefusal('notNumber');
+  return /\d/.test(text) ? { value: formatTrimmed(joinParts(match)) } : createRefusal('incomplete');
 }
 
 /** Reads a number that has no unit; it takes the separators that an amount does. */
 export function readDecimal(rawText) {
   const text = normalizeText(rawText);
   const reason = findCommonRefusal(text) ?? (/^[\d., ]+$/.test(text) ? null : 'notNumber');
-  return reason ? refuse(reason) : readAmountDigits(text);
+  return reason ? createRefusal(reason) : readAmountDigits(text);
 }
 
 export function readInteger(rawText) {
   const reading = readDecimal(rawText);
-  return reading.value?.includes('.') ? refuse('notWhole') : reading;
+  return reading.value?.includes('.') ? createRefusal('notWhole') : reading;
 }
 
 export const parseAmount = (text) => readAmount(text).value;

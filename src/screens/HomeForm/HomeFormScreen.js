@@ -46,7 +46,7 @@ export function HomeFormScreen({ navigation, route }) {
           <Button
             title={t('form.save')}
             disabled={form.isBlocked}
-            onPress={() => form.submit(saveHome)}
+            onPress={() => form.submitDraft(saveHome)}
           />
         </>
       }

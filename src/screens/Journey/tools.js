@@ -1,26 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 
-const toTab = (screen, params) => ({ name: 'Tabs', params: { screen, params } });
-const toMoneyTool = (tool) => toTab('Money', { tool });
-const toDirectory = (kind) => ({ name: 'Professionals', params: { kind } });
+const createTabRoute = (screen, params) => ({ name: 'Tabs', params: { screen, params } });
+const createMoneyRoute = (tool) => createTabRoute('Money', { tool });
+const createDirectoryRoute = (kind) => ({ name: 'Professionals', params: { kind } });
 
 /** The destinations that a starter template's `tool` and the Home and Journey screens refer to. */
 export const TOOLS = {
   notificationSettings: { route: { name: 'NotificationSettings' } },
-  dashboard: { route: toTab('Home') },
-  afford: { icon: 'wallet-outline', route: toMoneyTool('afford') },
-  costs: { icon: 'calculator-outline', route: toMoneyTool('costs') },
-  stress: { icon: 'trending-up-outline', route: toMoneyTool('stress') },
-  schemes: { icon: 'ribbon-outline', route: toMoneyTool('schemes') },
+  dashboard: { route: createTabRoute('Home') },
+  afford: { icon: 'wallet-outline', route: createMoneyRoute('afford') },
+  costs: { icon: 'calculator-outline', route: createMoneyRoute('costs') },
+  stress: { icon: 'trending-up-outline', route: createMoneyRoute('stress') },
+  schemes: { icon: 'ribbon-outline', route: createMoneyRoute('schemes') },
   situation: { icon: 'wallet-outline', route: { name: 'Situation' } },
-  browse: { icon: 'search-outline', route: toTab('Homes', { view: 'browse' }) },
-  savedHomes: { icon: 'albums-outline', route: toTab('Homes', { view: 'saved' }) },
+  browse: { icon: 'search-outline', route: createTabRoute('Homes', { view: 'browse' }) },
+  savedHomes: { icon: 'albums-outline', route: createTabRoute('Homes', { view: 'saved' }) },
   quiz: { icon: 'compass-outline', route: { name: 'Quiz' } },
   alerts: { icon: 'notifications-outline', route: { name: 'Alerts' } },
   professionals: { icon: 'briefcase-outline', route: { name: 'Professionals' } },
-  brokers: { icon: 'briefcase-outline', route: toDirectory('broker') },
-  lawyers: { icon: 'briefcase-outline', route: toDirectory('lawyer') },
-  surveyors: { icon: 'briefcase-outline', route: toDirectory('surveyor') },
+  brokers: { icon: 'briefcase-outline', route: createDirectoryRoute('broker') },
+  lawyers: { icon: 'briefcase-outline', route: createDirectoryRoute('lawyer') },
+  surveyors: { icon: 'briefcase-outline', route: createDirectoryRoute('surveyor') },
   chats: { icon: 'chatbubbles-outline', route: { name: 'Chats' } },
   documents: { icon: 'folder-open-outline', route: { name: 'Documents' } },
   partner: { icon: 'people-outline', route: { name: 'Partner' } },

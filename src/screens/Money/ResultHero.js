@@ -16,8 +16,8 @@ function useFigureVariant({ whole, fraction, reservedWidth }) {
   const { width, fontScale } = useWindowDimensions();
   const widthEm = whole.length * CHARACTER_WIDTH_EM + (fraction ? FRACTION_WIDTH_EM : 0);
   const maxFontSize = (width - HERO_INSETS - reservedWidth) / widthEm;
-  const fits = (variant) => TYPOGRAPHY[variant].fontSize * fontScale <= maxFontSize;
-  return FIGURE_VARIANTS.find(fits) ?? 'headline';
+  const isWithinWidth = (variant) => TYPOGRAPHY[variant].fontSize * fontScale <= maxFontSize;
+  return FIGURE_VARIANTS.find(isWithinWidth) ?? 'headline';
 }
 
 export function HeroFigure({ text, isCompact, reservedWidth = 0 }) {

@@ -1,4 +1,4 @@
-// The wording of a cost breakdown, shared by the Costs tool and its PDF.
+// The text of a cost breakdown, shared by the Costs tool and its PDF.
 import { format as formatDate } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -41,8 +41,8 @@ function describeTaxBasis({ tax }, { t, format }) {
 }
 
 /** Returns the deposit, the tax and the fees as `{label, amount, lines, note}`. */
-export function describeCosts({ budget, rules, costs }, wording) {
-  const { t } = wording;
+export function describeCosts({ budget, rules, costs }, textContext) {
+  const { t } = textContext;
   return {
     deposit: {
       label: t('costs.depositWithPct', { percent: formatPercent(budget.depositPct) }),
@@ -52,8 +52,8 @@ export function describeCosts({ budget, rules, costs }, wording) {
     tax: {
       label: getTaxName(rules, t),
       amount: costs.tax.total,
-      lines: describeTaxLines(costs.tax, wording),
-      note: describeTaxBasis(costs, wording),
+      lines: describeTaxLines(costs.tax, textContext),
+      note: describeTaxBasis(costs, textContext),
     },
     fees: {
       label: t('costs.fees'),

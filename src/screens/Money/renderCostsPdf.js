@@ -11,9 +11,9 @@ import {
 } from './describeCosts';
 import { describeMortgage, describeRateRise, formatRate } from './describeMortgage';
 
-function buildCostsSection(purchase, wording, formatLine) {
-  const { t } = wording;
-  const groups = describeCosts(purchase, wording);
+function buildCostsSection(purchase, textContext, formatLine) {
+  const { t } = textContext;
+  const groups = describeCosts(purchase, textContext);
   const buildRow = ({ label, amount }, isTotal) => ({
     label,
     isTotal,
@@ -43,8 +43,8 @@ function buildTimelineSection({ budget, rules, costs }, { t }, formatLine) {
   };
 }
 
-function buildStressSection({ budget, stress }, wording) {
-  const { t, format } = wording;
+function buildStressSection({ budget, stress }, textContext) {
+  const { t, format } = textContext;
   const title = t('stress.title');
   if (stress.rows.length === 0) return { title, note: t('stress.noMortgage') };
   const formatPayment = (amount) => ({ text: format(amount, { showPence: true }) });
@@ -59,13 +59,13 @@ function buildStressSection({ budget, stress }, wording) {
         formatPayment(row.risePoints === 0 ? null : row.increase),
       ],
     })),
-    note: describeMortgage(budget, stress.loan, wording),
+    note: describeMortgage(budget, stress.loan, textContext),
   };
 }
 
 /** @param {{budget: object, rules: object, costs: object, stress: object}} purchase */
-export function renderCostsPdf(purchase, wording) {
-  const { t, format } = wording;
+export function renderCostsPdf(purchase, textContext) {
+  const { t, format } = textContext;
   const { budget, costs } = purchase;
   const formatLine = createBreakdownFormat(format, budget, { ...costs, cashBalance: null });
   return renderPdfPage({
@@ -76,9 +76,9 @@ export function renderCostsPdf(purchase, wording) {
       date: formatDate(new Date(), 'd MMMM yyyy'),
     }),
     sections: [
-      buildCostsSection(purchase, wording, formatLine),
-      buildTimelineSection(purchase, wording, formatLine),
-      buildStressSection(purchase, wording),
+      buildCostsSection(purchase, textContext, formatLine),
+      buildTimelineSection(purchase, textContext, formatLine),
+      buildStressSection(purchase, textContext),
     ],
     disclaimer: t('common:disclaimer'),
   });

@@ -69,7 +69,7 @@ export function LimitBars({ budget, affordability }) {
   const format = useMoneyFormat();
   const limits = listLimits(budget, affordability, { t, format });
   const scaleMax = Math.max(1, ...limits.map(({ amount = '0' }) => Number(amount)));
-  const toWidth = (amount = '0') => `${(Number(amount) / scaleMax) * FULL_WIDTH_PCT}%`;
+  const getBarWidth = (amount = '0') => `${(Number(amount) / scaleMax) * FULL_WIDTH_PCT}%`;
   return (
     <Card>
       <Text role="heading" variant="headline">
@@ -87,8 +87,8 @@ export function LimitBars({ budget, affordability }) {
               <Text weight="semibold">{format(amount)}</Text>
             </Row>
             <Bar
-              width={toWidth(amount)}
-              markerX={affordability && toWidth(affordability.priceAfterCosts)}
+              width={getBarWidth(amount)}
+              markerX={affordability && getBarWidth(affordability.priceAfterCosts)}
               isLimiting={isLimiting}
             />
             <Text variant="small" color="foregroundMuted">

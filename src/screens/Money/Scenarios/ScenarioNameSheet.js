@@ -12,7 +12,7 @@ export function ScenarioNameSheet({ title, initialName, onSubmit, onClose }) {
   const isTooLong = [...name].length > MAX_SCENARIO_NAME_LENGTH;
   const isValid = name !== '' && !isTooLong;
 
-  function submit() {
+  function submitName() {
     if (!isValid) return;
     onSubmit(name);
     onClose();
@@ -23,7 +23,7 @@ export function ScenarioNameSheet({ title, initialName, onSubmit, onClose }) {
       title={title}
       hasUnsavedChanges={name !== '' && name !== initialName}
       onClose={onClose}
-      footer={<Button title={t('common:actions.save')} disabled={!isValid} onPress={submit} />}
+      footer={<Button title={t('common:actions.save')} disabled={!isValid} onPress={submitName} />}
     >
       <TextField
         label={t('scenarios.name')}
@@ -36,7 +36,7 @@ export function ScenarioNameSheet({ title, initialName, onSubmit, onClose }) {
         selectTextOnFocus
         enterKeyHint="done"
         onChangeText={setText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitName}
       />
     </BottomSheet>
   );

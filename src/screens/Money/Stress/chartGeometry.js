@@ -63,9 +63,9 @@ export function buildChartGeometry(budget, stress, { left, right }) {
 
   const scaleX = createScale(first.rate, last.rate, left, right);
   const scaleY = createScale(minPayment, maxPayment, PLOT_BOTTOM, PLOT_TOP);
-  const toPoint = (rate, payment) => ({ x: scaleX(Number(rate)), y: scaleY(Number(payment)) });
-  const crossing = crossingRate && toPoint(crossingRate, budget.monthlyLimit);
-  const curvePoints = samples.map(({ rate, payment }) => toPoint(rate, payment));
+  const projectPoint = (rate, payment) => ({ x: scaleX(Number(rate)), y: scaleY(Number(payment)) });
+  const crossing = crossingRate && projectPoint(crossingRate, budget.monthlyLimit);
+  const curvePoints = samples.map(({ rate, payment }) => projectPoint(rate, payment));
 
   return {
     left,
@@ -73,7 +73,7 @@ export function buildChartGeometry(budget, stress, { left, right }) {
     bottom: PLOT_BOTTOM,
     crossing,
     ...splitCurve(curvePoints, crossing, stress.rows[0].isOverLimit),
-    markers: stress.rows.map((row) => ({ ...row, ...toPoint(row.ratePct, row.payment) })),
+    markers: stress.rows.map((row) => ({ ...row, ...projectPoint(row.ratePct, row.payment) })),
     ticks: listTicks(minPayment, maxPayment).map((value) => ({
       amount: String(value),
       y: scaleY(value),
