@@ -3,6 +3,7 @@
 Rows go to a temporary table first, so no lock is held while a file is read and validated.
 """
 
+import asyncio
 from collections.abc import Iterable
 from dataclasses import dataclass
 from itertools import islice
@@ -33,7 +34,7 @@ from gable.properties.importing.rows import ListingRow
 from gable.properties.models import Property
 from gable.properties.revisions import increment_feed_revision
 
-BATCH_SIZE = 1000
+BATCH_SIZE = 500
 
 IMPORTED_COLUMNS = [
     column
@@ -65,9 +66,16 @@ async def count_affected_rows(session: AsyncSession, statement: Executable) -> i
 async def stage_rows(session: AsyncSession, rows: Iterable[ListingRow]) -> int:
     row_count = 0
     values = (row.to_column_values() for row in rows)
-    while batch := list(islice(values, BATCH_SIZE)):
-        await session.execute(insert(STAGED), batch)
+    batch = list(islice(values, BATCH_SIZE))
+    while batch:
         row_count += len(batch)
+        insertion = asyncio.create_task(session.execute(insert(STAGED), batch))
+        # Lets the task send its statement, which the database runs while the next batch is read.
+        await asyncio.sleep(0)
+        try:
+            batch = list(islice(values, BATCH_SIZE))
+        finally:
+            await insertion
     return row_count
 
 
