@@ -106,3 +106,12 @@ test('notification settings', async ({ page }) => {
   await setIsOnline(page, false);
   await captureScreen(page, 'notification-settings-offline');
 });
+
+test('notifications blocked on the phone', async ({ page }) => {
+  await page.addInitScript(() => {
+    globalThis.GABLE_BLOCKS_NOTIFICATIONS = true;
+  });
+  await openApp(page, { session: await createAccount(), path: '/settings/notifications' });
+  await expect(page.getByRole('button', { name: 'Open phone settings' })).toBeVisible();
+  await captureScreen(page, 'notification-settings-blocked');
+});
