@@ -66,6 +66,9 @@ export async function captureScreen(page, name, { isFullHeight = false } = {}) {
   const viewport = page.viewportSize();
   const pathPrefix = `screenshots/${test.info().project.use.colorScheme}/${name}`;
   await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+  );
   if (TEXT_SCALE !== 1) await page.evaluate(scaleText, TEXT_SCALE);
   await page.screenshot({ path: `${pathPrefix}.png` });
   await auditAccessibility(page, name);

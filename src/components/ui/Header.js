@@ -94,7 +94,7 @@ export function SectionHeader({ title, detail, children }) {
 
 const styles = StyleSheet.create({
   header: { minHeight: 60, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  tabTitle: { flex: 1, paddingLeft: SPACING.xs },
+  tabTitle: { flex: 1, minWidth: 0, paddingLeft: SPACING.xs },
   fill: { flex: 1 },
   actions: { minWidth: MIN_TOUCH_SIZE },
   section: { marginTop: SPACING.sm, paddingHorizontal: SPACING.xs },

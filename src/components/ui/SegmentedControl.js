@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { RADII, SPACING } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
 import { Text } from './Text';
 import { createThemedStyles } from './ThemeContext';
 import { Touchable } from './Touchable';
@@ -26,8 +26,6 @@ export function SegmentedControl({ options, value, onChange, style }) {
                 variant="control"
                 weight="semibold"
                 color={isSelected ? 'accent' : 'foregroundMuted'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
               >
                 {option.label}
               </Text>
@@ -42,13 +40,14 @@ export function SegmentedControl({ options, value, onChange, style }) {
 const useStyles = createThemedStyles(({ colors, elevation }) => ({
   control: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     paddingHorizontal: SPACING.xs,
-    borderRadius: RADII.pill,
+    borderRadius: RADII.sheet,
     backgroundColor: colors.surface,
     ...elevation.card,
   },
-  // Segments share the spare width, so a long label gets more room than a short one.
-  segment: { flexGrow: 1, flexShrink: 1, minHeight: 48, paddingVertical: SPACING.xs },
+  // Segments share the spare width, and wrap to a second line under large text.
+  segment: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: 48, paddingVertical: SPACING.xs },
   pill: {
     flexGrow: 1,
     paddingHorizontal: SPACING.xs,
