@@ -59,6 +59,10 @@ i18n.use(initReactI18next).init({
   resources: { en },
   defaultNS: 'common',
   initAsync: false,
+  // Stated separators and no fallback language spare i18next some work on every lookup.
+  keySeparator: '.',
+  nsSeparator: ':',
+  fallbackLng: false,
   // React Native renders text as text; the PDF pages escape their own values.
   interpolation: { escapeValue: false },
 });

@@ -9,6 +9,8 @@ import { selectUser } from './sessionSlice';
 
 const entryCache = new WeakMap();
 
+const isSaved = (savedHome, property) => Boolean(savedHome && property) && !savedHome.isDeleted;
+
 /** Returns `{home, savedAtMs}`. It is cached, so that an edit merges and renders only its home. */
 function getHomeEntry(sources) {
   const { savedHome, property, ratings, photos } = sources;
@@ -45,7 +47,7 @@ export const selectSavedHomes = createSelector(
   ],
   (savedHomes, properties, ratings, photos) =>
     Object.entries(savedHomes)
-      .filter(([id, savedHome]) => !savedHome.isDeleted && properties[id])
+      .filter(([id, savedHome]) => isSaved(savedHome, properties[id]))
       .map(([id, savedHome]) =>
         getHomeEntry({
           id,
@@ -65,8 +67,14 @@ export const selectSavedHomesById = createSelector(
 );
 
 /** Returns the selector of one saved home, which is undefined when it is not saved. */
-export const selectSavedHome = (propertyId) => (state) =>
-  selectSavedHomesById(state).get(propertyId);
+export const selectSavedHome = (id) => (state) => {
+  const savedHome = selectRecord('savedHome', id)(state);
+  const property = selectRecord('property', id)(state);
+  if (!isSaved(savedHome, property)) return undefined;
+  const ratings = selectRatingsByPropertyId(state)[id];
+  const photos = selectPhotosByPropertyId(state)[id];
+  return getHomeEntry({ id, property, savedHome, ratings, photos }).home;
+};
 
 export const selectPriorityIds = (state) =>
   selectRecord('preferences', 'current')(state)?.quizPriorities ?? null;

@@ -4,13 +4,13 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { Button, EmptyState, Header, Screen } from '../../components/ui';
 import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '../../lib/compare';
 import { returnToHomes } from '../../navigation/returnToHomes';
-import { selectSavedHomesById } from '../../redux/homeSelectors';
+import { selectSavedHome } from '../../redux/homeSelectors';
 import { Comparison } from './Comparison';
 
 /** A home drops out when it is removed, which a partner can do at any time. */
 const selectComparedHomes = (propertyIds) => (state) =>
   [...new Set(propertyIds)]
-    .map((propertyId) => selectSavedHomesById(state).get(propertyId))
+    .map((propertyId) => selectSavedHome(propertyId)(state))
     .filter(Boolean)
     .slice(0, MAX_COMPARED_COUNT);
 
