@@ -66,7 +66,13 @@ function Summary({ home }) {
   const description = describeHomeAndArea(home, t);
   return (
     <Column fill gap="none">
-      <Text variant="headline" weight="bold" style={styles.besideCheckbox}>
+      <Text
+        variant="headline"
+        weight="bold"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.besideCheckbox}
+      >
         {formatMoney(home.offerPrice ?? home.price, { currency })}
         {home.offerPrice !== null && (
           <Text variant="small" color="foregroundMuted">{` ${t('saved.offer')}`}</Text>
