@@ -1,55 +1,29 @@
-"""Applies rows to the feed in the caller's transaction.
+"""Applies rows to the feed in the caller's transaction."""
 
-Rows go to a temporary table first, so no lock is held while a file is read and validated.
-"""
-
-import asyncio
 from collections.abc import Iterable
 from dataclasses import dataclass
-from itertools import islice
 from typing import Any, cast
 
 from sqlalchemy import (
-    Column,
     CursorResult,
     Executable,
-    MetaData,
-    Table,
     exists,
     false,
     func,
     insert,
     literal,
     select,
-    text,
     update,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.schema import CreateTable
 
 from gable.clock import get_current_time
-from gable.database import TABLE_OPTIONS, UtcDateTime
+from gable.database import UtcDateTime
 from gable.properties.areas import rebuild_aliases
 from gable.properties.importing.rows import ListingRow
+from gable.properties.importing.staging import STAGED, create_staging_table, stage_rows
 from gable.properties.models import Property
 from gable.properties.revisions import increment_feed_revision
-
-BATCH_SIZE = 500
-
-IMPORTED_COLUMNS = [
-    column
-    for column in Property.__table__.columns
-    if column.name not in ("feed_revision", "updated_at")
-]
-STAGED = Table(
-    "staged_listings",
-    MetaData(),
-    *(Column(c.name, c.type, primary_key=c.primary_key) for c in IMPORTED_COLUMNS),
-    prefixes=["TEMPORARY"],
-    **TABLE_OPTIONS,
-)
-# Without TEMPORARY, DROP TABLE commits the transaction.
-DROP_STAGED = text(f"DROP TEMPORARY TABLE {STAGED.name}")
 
 
 @dataclass(frozen=True)
@@ -61,22 +35,6 @@ class ImportSummary:
 
 async def count_affected_rows(session: AsyncSession, statement: Executable) -> int:
     return cast(CursorResult[Any], await session.execute(statement)).rowcount
-
-
-async def stage_rows(session: AsyncSession, rows: Iterable[ListingRow]) -> int:
-    row_count = 0
-    values = (row.to_column_values() for row in rows)
-    batch = list(islice(values, BATCH_SIZE))
-    while batch:
-        row_count += len(batch)
-        insertion = asyncio.create_task(session.execute(insert(STAGED), batch))
-        # Lets the task send its statement, which the database runs while the next batch is read.
-        await asyncio.sleep(0)
-        try:
-            batch = list(islice(values, BATCH_SIZE))
-        finally:
-            await insertion
-    return row_count
 
 
 async def update_changed_listings(session: AsyncSession, *, revision: int) -> int:
@@ -107,16 +65,11 @@ async def insert_new_listings(session: AsyncSession, *, revision: int) -> int:
 
 async def import_listings(session: AsyncSession, rows: Iterable[ListingRow]) -> ImportSummary:
     """Add or replace each of `rows` by its external id. Other listings are left as they are."""
-    await session.execute(CreateTable(STAGED))
-    try:
+    async with create_staging_table(session):
         row_count = await stage_rows(session, rows)
         revision = await increment_feed_revision(session)
         updated_count = await update_changed_listings(session, revision=revision)
         added_count = await insert_new_listings(session, revision=revision)
-    finally:
-        # A lost connection has taken its temporary table with it.
-        if not (await session.connection()).invalidated:
-            await session.execute(DROP_STAGED)
     if added_count or updated_count:
         await rebuild_aliases(session)
     return ImportSummary(added_count, updated_count, row_count - added_count - updated_count)
