@@ -6,7 +6,7 @@ from dev.app import create_dev_app, create_dev_context
 from dev.database import prepare_database, run_database_task
 from dev.settings import DevSettings
 from gable.logs import configure_logging
-from gable.main import UVICORN_OPTIONS
+from gable.serving import UVICORN_OPTIONS
 
 
 async def prepare_dev_database(settings: DevSettings) -> None:

@@ -7,6 +7,7 @@ from typing import NoReturn, TypeVar
 import typer
 from sqlalchemy.exc import OperationalError
 
+import gable.models  # noqa: F401 (a flush resolves foreign keys to other domains' tables)
 from gable.config import Settings
 from gable.context import AppContext
 from gable.logs import configure_logging

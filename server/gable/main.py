@@ -1,6 +1,5 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from typing import Any
 
 from fastapi import FastAPI
 
@@ -11,17 +10,6 @@ from gable.error_handlers import register_error_handlers
 from gable.errors import ErrorResponse
 from gable.jobs import create_scheduler
 from gable.routes import create_api_router
-
-# The options of every uvicorn server that runs this app.
-UVICORN_OPTIONS: dict[str, Any] = {
-    "ws_max_size": 64 * 1024,
-    "ws_per_message_deflate": False,
-    "timeout_graceful_shutdown": 10,
-    # Longer than proxies and HTTP clients keep an idle connection, so they close it first and never
-    # send a request on one that the server is closing.
-    "timeout_keep_alive": 75,
-    "server_header": False,
-}
 
 
 @asynccontextmanager

@@ -6,6 +6,7 @@ from fastapi import APIRouter, status
 
 from gable.alerts.jobs import run_due_alerts
 from gable.dependencies import Context, Session
+from gable.properties.importing.encoding import encode_row
 from gable.properties.importing.rows import ListingRow
 from gable.properties.importing.writer import ImportSummary, import_listings
 
@@ -14,7 +15,7 @@ router = APIRouter()
 
 @router.post("/listings")
 async def add_listings(session: Session, rows: list[ListingRow]) -> ImportSummary:
-    return await import_listings(session, rows)
+    return await import_listings(session, map(encode_row, rows))
 
 
 @router.post("/alerts/run", status_code=status.HTTP_204_NO_CONTENT)

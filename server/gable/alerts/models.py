@@ -7,8 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from gable.clock import get_current_time
 from gable.database import TABLE_OPTIONS, Base, create_exact_string
-from gable.properties.facts import PropertyType
-from gable.properties.models import MAX_AREA_LABEL_LENGTH, Currency
+from gable.properties.facts import MAX_AREA_LABEL_LENGTH, Currency, PropertyType
 
 
 class Alert(Base):

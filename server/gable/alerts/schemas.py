@@ -3,9 +3,8 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
-from gable.properties.areas import validate_area_name
-from gable.properties.facts import PropertyType, RoomCount
-from gable.properties.models import Currency
+from gable.properties.area_keys import validate_area_name
+from gable.properties.facts import Currency, PropertyType, RoomCount
 from gable.properties.schemas import AreaText, Listing
 from gable.schemas import ApiSchema, Money, Price, Timestamp
 

@@ -9,7 +9,8 @@ from gable.alerts.schemas import AlertInput
 from gable.clock import get_current_time
 from gable.errors import LimitExceededError, NotFoundError
 from gable.journeys.locking import lock_users
-from gable.properties.areas import choose_currency, create_area_key, find_aliases
+from gable.properties.area_keys import create_area_key
+from gable.properties.areas import choose_currency, find_aliases
 from gable.properties.filters import validate_price_range
 from gable.properties.revisions import get_feed_revision
 from gable.users.models import User

@@ -14,7 +14,8 @@ from sqlalchemy.dialects.mysql import MEDIUMTEXT
 from sqlalchemy.orm import Mapped, mapped_column
 
 from gable.database import TABLE_OPTIONS, Base, create_exact_string
-from gable.properties.facts import MAX_ADDRESS_LENGTH, OptionalFactColumns
+from gable.properties.fact_columns import OptionalFactColumns
+from gable.properties.facts import MAX_ADDRESS_LENGTH
 from gable.regions.types import Region
 from gable.sync.columns import JourneyOwnedColumns
 

@@ -1,44 +1,18 @@
-"""Area names: their comparison keys, their aliases and the suggestions for typed text."""
+"""Area names: their aliases and the suggestions for typed text."""
 
-import re
-import unicodedata
 from collections.abc import Iterable, Iterator
-from functools import lru_cache
 from typing import Any
 
 from sqlalchemy import Row, delete, func, insert, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from gable.properties.facts import MAX_AREA_LENGTH
-from gable.properties.models import MAX_AREA_LABEL_LENGTH, AreaAlias, Currency, Property
+from gable.properties.area_keys import create_area_key, get_region_currency
+from gable.properties.facts import Currency
+from gable.properties.models import AreaAlias, Property
 from gable.properties.schemas import AreaSuggestion
-from gable.regions.service import get_region_rules
 from gable.regions.types import Region
 
 MAX_SUGGESTION_COUNT = 8
-IGNORED_CHARACTERS = re.compile(r"[\u0300-\u036f'’.]")
-WORD = re.compile(r"[^\W_]+")
-
-
-@lru_cache(maxsize=4096)
-def create_area_key(name: str, max_length: int = MAX_AREA_LABEL_LENGTH) -> str:
-    """Ignores case, accents, punctuation and spacing: " Dún-Laoghaire" is "dun laoghaire"."""
-    letters = IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFKD", name).casefold())
-    return " ".join(WORD.findall(letters))[:max_length]
-
-
-def create_listing_key(name: str) -> str:
-    return create_area_key(name, MAX_AREA_LENGTH)
-
-
-def validate_area_name(name: str) -> str:
-    if not create_area_key(name):
-        raise ValueError("Enter the name of a town or area.")
-    return name
-
-
-def get_region_currency(region: Region | None) -> Currency:
-    return (get_region_rules(region).currency if region else None) or "GBP"
 
 
 async def find_aliases(session: AsyncSession, area_key: str) -> list[AreaAlias]:

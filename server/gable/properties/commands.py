@@ -1,4 +1,5 @@
 from collections.abc import Iterator
+from contextlib import closing
 from functools import partial
 from pathlib import Path
 from typing import Annotated
@@ -8,7 +9,9 @@ from tqdm import tqdm
 
 from gable.commands import exit_with_error, run_command
 from gable.context import AppContext
-from gable.properties.importing.reader import MAX_LINE_BYTES, InvalidFileError, read_rows
+from gable.properties.importing.parser import MAX_LINE_BYTES
+from gable.properties.importing.reader import InvalidFileError, read_rows
+from gable.properties.importing.workers import parse_in_parallel
 from gable.properties.importing.writer import ImportSummary, import_listings
 
 commands = typer.Typer()
@@ -24,8 +27,9 @@ def read_lines(path: Path) -> Iterator[bytes]:
 
 
 async def import_file(context: AppContext, *, path: Path) -> ImportSummary:
-    async with context.begin_transaction() as session:
-        return await import_listings(session, read_rows(read_lines(path)))
+    with closing(parse_in_parallel(read_lines(path))) as parsed_lines:
+        async with context.begin_transaction() as session:
+            return await import_listings(session, read_rows(parsed_lines))
 
 
 @commands.command("import-properties")

@@ -1,20 +1,22 @@
 """The facts of a home. A `Property` states them, and a `SavedHome` may override each one."""
 
-from decimal import Decimal
-from typing import Annotated, Literal
+from collections.abc import Iterable
+from typing import Annotated, Literal, get_args
 
 from pydantic import AfterValidator, Field, HttpUrl, StringConstraints, ValidationError
-from sqlalchemy import Numeric, SmallInteger, String
-from sqlalchemy.orm import Mapped, mapped_column
 
-from gable.database import create_exact_string
 from gable.regions.types import Region
 from gable.schemas import ApiSchema, DecimalString, Money, Price
 
 MAX_ADDRESS_LENGTH = 200
 MAX_AREA_LENGTH = 100
 MAX_URL_LENGTH = 2000
+MAX_EXTERNAL_ID_LENGTH = 100
+MAX_AGENT_NAME_LENGTH = 100
+# "Area, Town"
+MAX_AREA_LABEL_LENGTH = 2 * MAX_AREA_LENGTH + 2
 
+Currency = Literal["GBP", "EUR"]
 PropertySource = Literal["feed", "manual"]
 PropertyType = Literal["house", "flat", "bungalow", "other"]
 Tenure = Literal["freehold", "leasehold", "share_of_freehold"]
@@ -30,6 +32,12 @@ Feature = Literal[
     "step_free",
     "balcony",
 ]
+# Stored masks depend on the order of `Feature`, so a new feature is appended to it.
+FEATURE_BITS = {feature: 1 << index for index, feature in enumerate(get_args(Feature))}
+
+
+def create_feature_mask(features: Iterable[str]) -> int:
+    return sum(FEATURE_BITS[feature] for feature in set(features))
 
 
 def validate_web_url(url: str) -> str:
@@ -74,22 +82,3 @@ class PropertyFacts(ApiSchema):
     is_new_build: bool | None = None
     features: Annotated[list[Feature], Field(max_length=20)] | None = None
     listing_url: WebUrl | None = None
-
-
-class OptionalFactColumns:
-    """The columns of `PropertyFacts`, except those that a `Property` requires."""
-
-    area: Mapped[str | None] = mapped_column(String(MAX_AREA_LENGTH))
-    bedrooms: Mapped[int | None] = mapped_column(SmallInteger)
-    bathrooms: Mapped[int | None] = mapped_column(SmallInteger)
-    type: Mapped[PropertyType | None] = mapped_column(create_exact_string(16))
-    floor_area_sqm: Mapped[Decimal | None] = mapped_column(Numeric(8, 2))
-    tenure: Mapped[Tenure | None] = mapped_column(String(24))
-    lease_years: Mapped[int | None] = mapped_column(SmallInteger)
-    service_charge: Mapped[Decimal | None]
-    ground_rent: Mapped[Decimal | None]
-    council_tax: Mapped[Decimal | None]
-    energy_rating: Mapped[str | None] = mapped_column(create_exact_string(2))
-    is_new_build: Mapped[bool | None]
-    features: Mapped[list[str] | None]
-    listing_url: Mapped[str | None] = mapped_column(String(MAX_URL_LENGTH))

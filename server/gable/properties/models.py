@@ -1,6 +1,5 @@
 from datetime import datetime
 from decimal import Decimal
-from typing import Literal
 from uuid import UUID, uuid4
 
 from sqlalchemy import Index, String, false, text
@@ -8,20 +7,17 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from gable.clock import get_current_time
 from gable.database import TABLE_OPTIONS, Base, create_exact_string
+from gable.properties.fact_columns import OptionalFactColumns
 from gable.properties.facts import (
     MAX_ADDRESS_LENGTH,
+    MAX_AGENT_NAME_LENGTH,
+    MAX_AREA_LABEL_LENGTH,
     MAX_AREA_LENGTH,
-    OptionalFactColumns,
+    MAX_EXTERNAL_ID_LENGTH,
+    Currency,
     PropertySource,
 )
 from gable.regions.types import Region
-
-Currency = Literal["GBP", "EUR"]
-
-MAX_EXTERNAL_ID_LENGTH = 100
-MAX_AGENT_NAME_LENGTH = 100
-# "Area, Town"
-MAX_AREA_LABEL_LENGTH = 2 * MAX_AREA_LENGTH + 2
 
 FILTER_COLUMNS = ("area_key", "bedrooms", "type")
 RANK_COLUMNS = ("feature_mask", "is_new_build", "energy_rating")

@@ -1,27 +1,19 @@
 """Compiles the quiz priorities to SQL. The app evaluates the same `priorities.json`."""
 
 import json
-from collections.abc import Callable, Iterable, Sequence
+from collections.abc import Callable, Sequence
 from pathlib import Path
-from typing import Any, get_args
+from typing import Any
 
 from pydantic.alias_generators import to_snake
 from sqlalchemy import ColumnElement, case, literal
 
-from gable.properties.facts import Feature
+from gable.properties.facts import FEATURE_BITS
 from gable.properties.models import Property
 
 DEFINITION = json.loads(Path(__file__).with_name("priorities.json").read_bytes())
 PRIORITIES: dict[str, dict[str, Any]] = DEFINITION["priorities"]
 RANK_WEIGHTS: list[int] = DEFINITION["rankWeights"]
-
-# Stored masks depend on the order of `Feature`, so a new feature is appended to it.
-FEATURE_BITS = {feature: 1 << index for index, feature in enumerate(get_args(Feature))}
-
-
-def create_feature_mask(features: Iterable[str]) -> int:
-    return sum(FEATURE_BITS[feature] for feature in set(features))
-
 
 OPERATORS: dict[str, Callable[[Any, Any], ColumnElement[bool]]] = {
     # `features` is the only list field. Its mask is indexed, which JSON cannot be.

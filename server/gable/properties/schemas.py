@@ -3,8 +3,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints, model_validator
 
-from gable.properties.facts import PropertyType, RoomCount
-from gable.properties.models import MAX_AREA_LABEL_LENGTH, Currency
+from gable.properties.facts import MAX_AREA_LABEL_LENGTH, Currency, PropertyType, RoomCount
 from gable.properties.priorities import PRIORITIES, RANK_WEIGHTS
 from gable.properties.records import PropertyRecord
 from gable.regions.types import Region

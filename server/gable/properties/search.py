@@ -7,10 +7,12 @@ from sqlalchemy import Integer, Numeric, Row, Select, String, false, func, liter
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.clock import get_current_time
-from gable.properties.areas import choose_currency, create_area_key, find_aliases
+from gable.properties.area_keys import create_area_key
+from gable.properties.areas import choose_currency, find_aliases
 from gable.properties.cursors import Cursor, SortKeys
+from gable.properties.facts import Currency
 from gable.properties.filters import create_filter_conditions, validate_price_range
-from gable.properties.models import AreaAlias, Currency, Property
+from gable.properties.models import AreaAlias, Property
 from gable.properties.priorities import RANK_WEIGHTS, create_match_score
 from gable.properties.schemas import FeedQuery, Listing, ListingPage
 from gable.regions.types import Region

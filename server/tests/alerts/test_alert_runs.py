@@ -12,6 +12,7 @@ from gable.alerts.jobs import run_due_alerts
 from gable.alerts.models import Alert
 from gable.cli import cli
 from gable.clock import get_current_time
+from gable.properties.importing.parser import parse_lines
 from gable.properties.importing.reader import read_rows
 from gable.properties.importing.rows import create_listing_id
 from gable.properties.importing.writer import import_listings
@@ -113,8 +114,9 @@ async def test_alert_matches_what_browse_finds(context, buyer, criteria):
 
 
 async def test_import_that_commits_after_run_matches_in_next_run(context, buyer, alert):
+    rows = read_rows(parse_lines(encode_listings(build_listing("late"))))
     async with context.begin_transaction() as session:
-        await import_listings(session, read_rows(encode_listings(build_listing("late"))))
+        await import_listings(session, rows)
         await run_after_six_hours(context)
 
     await run_after_six_hours(context)

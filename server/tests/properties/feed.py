@@ -2,6 +2,7 @@
 
 import json
 
+from gable.properties.importing.parser import parse_lines
 from gable.properties.importing.reader import read_rows
 from gable.properties.importing.writer import import_listings
 
@@ -26,7 +27,7 @@ def encode_listings(*listings):
 
 async def import_lines(context, lines):
     async with context.begin_transaction() as session:
-        return await import_listings(session, read_rows(lines))
+        return await import_listings(session, read_rows(parse_lines(lines)))
 
 
 async def add_listings(context, *listings):

@@ -6,7 +6,7 @@ from typer.testing import CliRunner
 from dev.listings.generator import generate_sample_feed
 from gable.cli import cli
 from gable.clock import get_current_time
-from gable.properties.importing import staging
+from gable.properties.importing import batches
 from gable.properties.importing.reader import InvalidFileError
 from gable.properties.importing.rows import ListingRow, create_listing_id
 from gable.properties.importing.writer import ImportSummary
@@ -83,7 +83,7 @@ async def test_import_stores_number_with_exponent(context, buyer):
 
 
 async def test_bad_row_after_written_batch_changes_nothing(context, buyer, monkeypatch):
-    monkeypatch.setattr(staging, "BATCH_BYTES", 1)
+    monkeypatch.setattr(batches, "BATCH_BYTES", 1)
 
     with pytest.raises(InvalidFileError):
         await add_listings(context, build_listing("good"), build_listing("bad", price="POA"))

@@ -3,8 +3,8 @@ from decimal import Decimal
 
 import pytest
 
+from gable.properties.importing.parser import MAX_LINE_BYTES, parse_lines, parse_row
 from gable.properties.importing.reader import (
-    MAX_LINE_BYTES,
     MAX_PROBLEM_COUNT,
     InvalidFileError,
     read_rows,
@@ -14,7 +14,7 @@ from tests.properties.feed import build_listing, encode_listings
 
 def get_problems(lines):
     with pytest.raises(InvalidFileError) as raised:
-        list(read_rows(lines))
+        list(read_rows(parse_lines(lines)))
     return str(raised.value).splitlines()
 
 
@@ -22,7 +22,7 @@ def test_reads_bom_crlf_blank_lines_and_accents():
     first, second = encode_listings(build_listing("a", area="Dún Laoghaire"), build_listing("b"))
     lines = [b"\xef\xbb\xbf" + first.replace(b"\n", b"\r\n"), b"\r\n", b"  \n", second.rstrip()]
 
-    assert [row.area for row in read_rows(lines)] == ["Dún Laoghaire", "Cheadle"]
+    assert [row.area for row in map(parse_row, lines) if row] == ["Dún Laoghaire", "Cheadle"]
 
 
 @pytest.mark.parametrize(
@@ -40,7 +40,7 @@ def test_reads_bom_crlf_blank_lines_and_accents():
     ],
 )
 def test_normalizes_value(fields, attribute, expected):
-    [row] = read_rows(encode_listings(build_listing("a", **fields)))
+    [row] = map(parse_row, encode_listings(build_listing("a", **fields)))
 
     assert getattr(row, attribute) == expected
 

@@ -1,9 +1,8 @@
-"""One line of an import file, and its conversion to column values."""
+"""One line of an import file."""
 
 import re
 from datetime import UTC, datetime
 from decimal import Decimal
-from hashlib import blake2b
 from typing import Annotated, Any, Literal
 from uuid import UUID, uuid5
 
@@ -16,10 +15,15 @@ from pydantic import (
     model_validator,
 )
 
-from gable.properties.areas import create_listing_key, get_region_currency, validate_area_name
-from gable.properties.facts import MAX_URL_LENGTH, Address, Area, PropertyFacts
-from gable.properties.models import MAX_AGENT_NAME_LENGTH, MAX_EXTERNAL_ID_LENGTH
-from gable.properties.priorities import create_feature_mask
+from gable.properties.area_keys import validate_area_name
+from gable.properties.facts import (
+    MAX_AGENT_NAME_LENGTH,
+    MAX_EXTERNAL_ID_LENGTH,
+    MAX_URL_LENGTH,
+    Address,
+    Area,
+    PropertyFacts,
+)
 from gable.regions.types import Region
 from gable.schemas import Price, Timestamp
 
@@ -106,15 +110,3 @@ class ListingRow(PropertyFacts):
         except ValueError:
             raise ValueError("expected an ISO 8601 date such as 2027-01-31") from None
         return parsed if parsed.tzinfo else parsed.replace(tzinfo=UTC)
-
-    def to_column_values(self) -> dict[str, Any]:
-        values = dict(vars(self))
-        values["is_listed"] = not values.pop("is_withdrawn")
-        return values | {
-            "id": create_listing_id(self.external_id),
-            "currency": get_region_currency(self.region),
-            "area_key": create_listing_key(self.area),
-            "town_key": create_listing_key(self.town or self.area),
-            "feature_mask": create_feature_mask(self.features or []),
-            "content_hash": blake2b(self.model_dump_json().encode(), digest_size=16).hexdigest(),
-        }

@@ -20,7 +20,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from gable.clock import get_current_time
 from gable.database import UtcDateTime
 from gable.properties.areas import rebuild_aliases
-from gable.properties.importing.rows import ListingRow
 from gable.properties.importing.staging import STAGED, create_staging_table, stage_rows
 from gable.properties.models import Property
 from gable.properties.revisions import increment_feed_revision
@@ -63,8 +62,8 @@ async def insert_new_listings(session: AsyncSession, *, revision: int) -> int:
     return await count_affected_rows(session, insert(Property).from_select(list(values), new_rows))
 
 
-async def import_listings(session: AsyncSession, rows: Iterable[ListingRow]) -> ImportSummary:
-    """Add or replace each of `rows` by its external id. Other listings are left as they are."""
+async def import_listings(session: AsyncSession, rows: Iterable[bytes]) -> ImportSummary:
+    """Add or replace each of `rows`, from `encode_row`. Other listings are left as they are."""
     async with create_staging_table(session):
         row_count = await stage_rows(session, rows)
         revision = await increment_feed_revision(session)

@@ -1,24 +1,25 @@
-"""`python -m gable.cli COMMAND`"""
+"""`python -m gable.cli COMMAND`
+
+A large library that one command needs is imported in that command, to keep the others' memory low.
+"""
 
 import json
 from pathlib import Path
 from typing import Annotated
 
 import typer
-import uvicorn
 from pydantic import ValidationError
 
 from gable.alerts.commands import commands as alert_commands
 from gable.commands import exit_with_error, run_command
 from gable.config import ProductionSettings, Settings
-from gable.main import UVICORN_OPTIONS, create_app
-from gable.migrations import SERVER_DIRECTORY, migrate_database
-from gable.production import create_production_context
+from gable.production import create_app_with_settings
 from gable.professionals.commands import commands as professional_commands
 from gable.properties.commands import commands as property_commands
+from gable.serving import UVICORN_OPTIONS
 from gable.sync.cursors import invalidate_cursors
 
-OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
+OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 for domain_commands in (alert_commands, professional_commands, property_commands):
@@ -39,6 +40,8 @@ def load_production_settings() -> ProductionSettings:
 @cli.command("serve")
 def serve_api() -> None:
     """Run the API with the production settings."""
+    import uvicorn
+
     settings = load_production_settings()
     uvicorn.run(
         "gable.production:create_production_app",
@@ -55,6 +58,8 @@ def serve_api() -> None:
 @cli.command("migrate")
 def apply_migrations() -> None:
     """Bring the database at DATABASE_URL up to the latest schema."""
+    from gable.migrations import migrate_database
+
     run_command(lambda context: migrate_database(context.engine))
 
 
@@ -70,13 +75,9 @@ def export_openapi(
     output_path: Annotated[Path, typer.Option("--output")] = OPENAPI_PATH,
 ) -> None:
     """Write the OpenAPI document."""
-    app = create_app(create_production_context(Settings()))
+    app = create_app_with_settings(Settings())
     document = json.dumps(app.openapi(), indent=2, ensure_ascii=False) + "\n"
     if not check:
         output_path.write_text(document, encoding="utf-8", newline="\n")
     elif not output_path.exists() or output_path.read_text(encoding="utf-8") != document:
         exit_with_error(f"{output_path} is stale: run `npm run generate:api`")
-
-
-if __name__ == "__main__":
-    cli()
