@@ -1,6 +1,7 @@
 """Applies the rules of a whole file to its parsed lines."""
 
 from collections.abc import Iterable, Iterator
+from hashlib import blake2b
 
 from gable.properties.importing.parser import InvalidLine, ParsedLine, ValidLine
 
@@ -11,26 +12,29 @@ class InvalidFileError(Exception):
     """The message has one line for each problem."""
 
 
+def hash_external_id(external_id: str) -> bytes:
+    """Every id of a file is remembered, so its size in memory must not grow with its length."""
+    return blake2b(external_id.encode(), digest_size=16).digest()
+
+
 def read_rows(lines: Iterable[ParsedLine]) -> Iterator[bytes]:
     """Raises `InvalidFileError` at the end of `lines`, or at `MAX_PROBLEM_COUNT` problems."""
     problems: list[str] = []
-    line_numbers_by_id: dict[str, int] = {}
+    first_line_numbers: dict[bytes, int] = {}
     for line_number, line in enumerate(lines, start=1):
-        match line:
-            case InvalidLine():
-                problems += (f"line {line_number}: {problem}" for problem in line.problems)
-                # The file was read only part-way into the line, so later numbers would be wrong.
-                if line.is_oversized:
-                    break
-            case ValidLine(external_id) if external_id in line_numbers_by_id:
-                problems.append(
-                    f"line {line_number}: externalId: {external_id!r} "
-                    f"repeats line {line_numbers_by_id[external_id]}"
-                )
-            case ValidLine(external_id, encoded_row):
-                line_numbers_by_id[external_id] = line_number
-                if not problems:
-                    yield encoded_row
+        if isinstance(line, ValidLine):
+            id_hash = hash_external_id(line.external_id)
+            first_line_number = first_line_numbers.setdefault(id_hash, line_number)
+            if first_line_number != line_number:
+                problem = f"externalId: {line.external_id!r} repeats line {first_line_number}"
+                problems.append(f"line {line_number}: {problem}")
+            if not problems:
+                yield line.encoded_row
+        elif isinstance(line, InvalidLine):
+            problems += (f"line {line_number}: {problem}" for problem in line.problems)
+            # The line was read only in part, so later line numbers would be wrong.
+            if line.is_oversized:
+                break
         if len(problems) >= MAX_PROBLEM_COUNT:
             break
     if problems:
