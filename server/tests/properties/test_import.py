@@ -6,6 +6,7 @@ from typer.testing import CliRunner
 from dev.listings.generator import generate_sample_feed
 from gable.cli import cli
 from gable.clock import get_current_time
+from gable.migrations import SERVER_DIRECTORY
 from gable.properties.importing import batches
 from gable.properties.importing.reader import InvalidFileError
 from gable.properties.importing.rows import ListingRow, create_listing_id
@@ -136,3 +137,12 @@ def test_sample_feed_is_valid_and_covers_every_region():
     rows = map(ListingRow.model_validate, generate_sample_feed(get_current_time()))
 
     assert {row.region for row in rows} == set(REGIONS)
+
+
+async def test_example_in_manual_is_imported(context):
+    manual = (SERVER_DIRECTORY.parent / "docs" / "listings.md").read_bytes()
+    example = manual.split(b"```text\n")[1].split(b"```")[0]
+
+    summary = await import_lines(context, example.splitlines())
+
+    assert summary.added_count == 2
