@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -20,9 +21,9 @@ export function Row({ gap = 'md', fill = false, spread = false, wrap = false, st
   );
 }
 
-export function Divider({ style }) {
+export const Divider = memo(function Divider({ style }) {
   return <View style={[useDividerStyles().divider, style]} />;
-}
+});
 
 const gapStyles = StyleSheet.create(
   Object.fromEntries(Object.entries(SPACING).map(([name, gap]) => [name, { gap }])),

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { TYPOGRAPHY } from '../../constants/theme';
@@ -14,7 +15,14 @@ const DEFAULT_MAX_FONT_SCALE = 2;
  * @param {'regular' | 'medium' | 'semibold' | 'bold'} [props.weight]
  * @param {'center' | 'right'} [props.align]
  */
-export function Text({ variant = 'body', color = 'foreground', weight, align, style, ...props }) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'foreground',
+  weight,
+  align,
+  style,
+  ...props
+}) {
   const colorStyles = useColorStyles();
   return (
     <NativeText
@@ -30,7 +38,7 @@ export function Text({ variant = 'body', color = 'foreground', weight, align, st
       {...props}
     />
   );
-}
+});
 
 const useColorStyles = createThemedStyles(({ colors }) =>
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),

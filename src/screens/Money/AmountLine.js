@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row, Text } from '../../components/ui';
@@ -17,7 +18,7 @@ const TEXT_PROPS = {
  *
  * @param {{kind?: keyof typeof TEXT_PROPS}} props
  */
-export function AmountLine({ label, amount, kind = 'item', dotColor }) {
+export const AmountLine = memo(function AmountLine({ label, amount, kind = 'item', dotColor }) {
   const textProps = TEXT_PROPS[kind];
   return (
     <Row accessible gap="sm">
@@ -30,7 +31,7 @@ export function AmountLine({ label, amount, kind = 'item', dotColor }) {
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   label: { flex: 1 },

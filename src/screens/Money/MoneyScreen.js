@@ -1,27 +1,22 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useBudgetForm } from '../../components/budgetForm';
-import { SyncNotices } from '../../components/SyncNotices';
-import { Disclaimer, IconButton, Screen, SegmentedControl, TabHeader } from '../../components/ui';
-import { SPACING } from '../../constants/theme';
+import { Disclaimer, Screen } from '../../components/ui';
 import { calculateResults } from '../../lib/money';
 import { SchemesTool } from '../Schemes/SchemesTool';
-import { CALCULATORS } from './calculators';
+import { CALCULATORS, TOOL_NAMES } from './calculators';
 import { InvalidEntryNotice } from './InvalidEntryNotice';
 import { KeyboardToolbar } from './KeyboardToolbar';
+import { MoneyHeader } from './MoneyHeader';
 import { InlineHero, PinnedHero, usePinnedHero } from './PinnedHero';
 import { SaveScenarioButton } from './Scenarios/SaveScenarioButton';
 import { SaveScenarioSheet } from './Scenarios/SaveScenarioSheet';
 import { ScenariosSheet } from './Scenarios/ScenariosSheet';
 import { SharePdfButton } from './SharePdfButton';
 
-const TOOL_NAMES = [...Object.keys(CALCULATORS), 'schemes'];
 const NO_RESULTS = { costs: null, stress: null, affordability: null };
-
-const isMoneyMutation = ({ entity }) => entity === 'budget' || entity === 'scenario';
 
 /** Any invalid entry blanks every result, since all tools read and save the one budget. */
 function useResults({ budget, rules, isValid }) {
@@ -32,7 +27,6 @@ function useResults({ budget, rules, isValid }) {
 }
 
 export function MoneyScreen({ navigation, route }) {
-  const { t } = useTranslation('money');
   const form = useBudgetForm({ isEntryRetained: true });
   const results = useResults(form);
   const scrollRef = useRef(null);
@@ -42,6 +36,7 @@ export function MoneyScreen({ navigation, route }) {
 
   const tool = TOOL_NAMES.find((name) => name === route.params?.tool) ?? 'costs';
   const calculator = CALCULATORS[tool];
+  const openScenarios = useCallback(() => setOpenSheet('list'), []);
   const closeSheet = () => setOpenSheet(null);
 
   // Other screens also choose a tool, by navigating here with new parameters.
@@ -49,10 +44,13 @@ export function MoneyScreen({ navigation, route }) {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [route.params]);
 
-  function selectTool(nextTool) {
-    Keyboard.dismiss();
-    navigation.setParams({ tool: nextTool });
-  }
+  const selectTool = useCallback(
+    (nextTool) => {
+      Keyboard.dismiss();
+      navigation.setParams({ tool: nextTool });
+    },
+    [navigation],
+  );
 
   function handleScenarioOpened(scenario) {
     form.clearInvalidEntries();
@@ -79,19 +77,7 @@ export function MoneyScreen({ navigation, route }) {
       }
       footer={calculator && isKeyboardVisible && !openSheet && <KeyboardToolbar {...saveProps} />}
     >
-      <TabHeader title={t('title')} style={styles.header}>
-        <IconButton
-          icon="bookmarks-outline"
-          label={t('scenarios.title')}
-          onPress={() => setOpenSheet('list')}
-        />
-      </TabHeader>
-      <SegmentedControl
-        options={TOOL_NAMES.map((value) => ({ value, label: t(`tools.${value}`) }))}
-        value={tool}
-        onChange={selectTool}
-      />
-      <SyncNotices filter={isMoneyMutation} />
+      <MoneyHeader tool={tool} onSelectTool={selectTool} onOpenScenarios={openScenarios} />
       {calculator ? (
         <>
           <InlineHero isHidden={pinning.isPinned} onLayout={pinning.handleHeroLayout}>
@@ -121,8 +107,3 @@ export function MoneyScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // The header scrolls with the content, which already has the screen margin.
-  header: { marginHorizontal: -SPACING.lg, marginBottom: -SPACING.sm },
-});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -10,7 +11,7 @@ import { useBudgetEditor } from '../../hooks/useBudgetEditor';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { selectPartner } from '../../redux/records';
 
-function RegionRow({ region }) {
+const RegionRow = memo(function RegionRow({ region }) {
   const { t } = useTranslation('money');
   const { editBudget, confirmation } = useBudgetEditor();
   return (
@@ -24,7 +25,7 @@ function RegionRow({ region }) {
       {confirmation}
     </>
   );
-}
+});
 
 function FirstTimeRow({ form }) {
   const { t } = useTranslation('money');

@@ -39,3 +39,5 @@ export const CALCULATORS = {
     ],
   },
 };
+
+export const TOOL_NAMES = [...Object.keys(CALCULATORS), 'schemes'];

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BudgetField, BudgetFieldRow } from '../../../components/budgetForm';
 import { Card, SectionHeader } from '../../../components/ui';
 import { useMoneyFormat } from '../../../hooks/useMoneyFormat';
+import { Deferred } from '../Deferred';
 import { createBreakdownFormat } from '../describeCosts';
 import { LowDepositNotice } from '../LowDepositNotice';
 import { PurchaseRows } from '../PurchaseRows';
@@ -61,9 +62,11 @@ export function CostsBody({ form, results: { costs } }) {
         <PurchaseRows form={form} />
       </Card>
       <FeesSection form={form} />
-      {costs && <CostBreakdown {...breakdownProps} />}
-      {costs && <PaymentTimeline {...breakdownProps} />}
-      <RulesSource rules={rules} />
+      <Deferred>
+        {costs && <CostBreakdown {...breakdownProps} />}
+        {costs && <PaymentTimeline {...breakdownProps} />}
+        <RulesSource rules={rules} />
+      </Deferred>
     </>
   );
 }

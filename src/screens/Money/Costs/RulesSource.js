@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Disclaimer } from '../../../components/ui';
 import { useWebPageOpener } from '../../../hooks/useWebPageOpener';
 import { describeRules } from '../describeCosts';
 
-export function RulesSource({ rules }) {
+export const RulesSource = memo(function RulesSource({ rules }) {
   const { t } = useTranslation('money');
   const openWebPage = useWebPageOpener(t('tax.linkFailed', { url: rules.authorityUrl }));
   return (
@@ -22,4 +23,4 @@ export function RulesSource({ rules }) {
       )}
     </Column>
   );
-}
+});
