@@ -5,7 +5,16 @@ import { createThemedStyles } from './ThemeContext';
 import { Touchable } from './Touchable';
 
 /** A pill. Pass `role="radio"` or `role="checkbox"` when it is a choice rather than an action. */
-export function Chip({ label, isSelected = false, icon, trailingIcon, role, style, ...props }) {
+export function Chip({
+  label,
+  isSelected = false,
+  icon,
+  trailingIcon,
+  numberOfLines,
+  role,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const color = isSelected ? 'accent' : 'foreground';
   return (
@@ -17,7 +26,13 @@ export function Chip({ label, isSelected = false, icon, trailingIcon, role, styl
       {...props}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="control" color={color} align="center" style={styles.label}>
+      <Text
+        variant="control"
+        color={color}
+        align="center"
+        numberOfLines={numberOfLines}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}

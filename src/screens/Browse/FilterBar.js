@@ -47,8 +47,9 @@ export function FilterBar({ criteria, onChange }) {
             label={valueLabel ?? t(`${filter}.pill`)}
             isSelected={Boolean(valueLabel)}
             trailingIcon="chevron-down"
+            numberOfLines={1}
             onPress={() => setOpenFilter(filter)}
-            style={styles.pill}
+            style={[styles.pill, filter === 'area' && styles.areaPill]}
           />
         ))}
         {hasFilters(criteria) && (
@@ -108,4 +109,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   pill: { flexGrow: 1, paddingHorizontal: 10 },
+  // A long name would otherwise push every other filter off the screen.
+  areaPill: { maxWidth: 220 },
 });
