@@ -40,9 +40,8 @@ class Property(OptionalFactColumns, Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     source: Mapped[PropertySource] = mapped_column(String(8))
-    external_id: Mapped[str | None] = mapped_column(
-        create_exact_string(MAX_EXTERNAL_ID_LENGTH), unique=True
-    )
+    # Unique through `id`, which `create_listing_id` derives from it.
+    external_id: Mapped[str | None] = mapped_column(create_exact_string(MAX_EXTERNAL_ID_LENGTH))
     address: Mapped[str] = mapped_column(String(MAX_ADDRESS_LENGTH))
     price: Mapped[Decimal]
     region: Mapped[Region] = mapped_column(String(32))
