@@ -6,7 +6,7 @@ from typing import Annotated, Any, Self
 from uuid import UUID
 
 from pydantic import AfterValidator, AwareDatetime, Field
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, or_
+from sqlalchemy import BindParameter, ColumnElement, SQLColumnExpression, and_, bindparam, or_
 
 from gable.schemas import ApiSchema, Price, convert_to_utc
 from gable.validation import create_field_error
@@ -31,14 +31,17 @@ class Cursor(ApiSchema):
     def encode(self) -> str:
         return urlsafe_b64encode(self.model_dump_json().encode()).decode()
 
-    def create_condition(self, sort_keys: SortKeys, *, is_ascending: bool) -> ColumnElement[bool]:
-        """Match the rows after this cursor. MySQL uses no index range for a tuple comparison."""
-        equal_keys: list[ColumnElement[bool]] = []
-        alternatives = []
-        for name, column in sort_keys.items():
-            value = getattr(self, name)
-            alternatives.append(
-                and_(*equal_keys, column > value if is_ascending else column < value)
-            )
-            equal_keys.append(column == value)
-        return or_(*alternatives)
+    def to_parameters(self) -> dict[str, Any]:
+        """The values of the bind parameters of `create_cursor_condition`."""
+        return {f"cursor_{name}": value for name, value in self}
+
+
+def create_cursor_condition(sort_keys: SortKeys, *, is_ascending: bool) -> ColumnElement[bool]:
+    """Match the rows after a cursor. MySQL uses no index range for a tuple comparison."""
+    equal_keys: list[ColumnElement[bool]] = []
+    alternatives = []
+    for name, column in sort_keys.items():
+        value: BindParameter[Any] = bindparam(f"cursor_{name}")
+        alternatives.append(and_(*equal_keys, column > value if is_ascending else column < value))
+        equal_keys.append(column == value)
+    return or_(*alternatives)

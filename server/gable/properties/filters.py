@@ -20,7 +20,7 @@ def create_filter_conditions(
     min_beds: Criterion,
     property_type: Criterion,
 ) -> list[ColumnElement[bool]]:
-    """Browse passes literals and the alerts job passes columns. A NULL criterion matches all."""
+    """Browse passes parameters and the alerts job passes columns. A NULL criterion matches all."""
     conditions = [
         Property.is_listed == true(),
         Property.currency == currency,

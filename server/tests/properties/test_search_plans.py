@@ -2,12 +2,12 @@ from datetime import timedelta
 from itertools import product
 
 import pytest
-from sqlalchemy import text
 
 from gable.clock import get_current_time
 from gable.properties.areas import find_aliases
 from gable.properties.schemas import FeedQuery
-from gable.properties.search import force_index, select_matching_ids
+from gable.properties.search import create_filter_parameters
+from gable.properties.search_statements import select_matching_ids
 from tests.properties.feed import add_listings, build_listing, list_external_ids
 
 
@@ -19,10 +19,12 @@ async def test_filters_read_only_an_index(context, area, is_by_price):
 
     async with context.begin_transaction() as session:
         aliases = await find_aliases(session, "cheadle")
-        statement = select_matching_ids(query, currency="GBP", aliases=aliases)
-        statement = force_index(statement, query, is_by_price=is_by_price)
-        sql = statement.compile(context.engine, compile_kwargs={"literal_binds": True})
-        plan = (await session.execute(text(f"EXPLAIN {sql}"))).one()
+        parameters = create_filter_parameters(query, currency="GBP", aliases=aliases)
+        statement = select_matching_ids(has_area=bool(area), is_by_price=is_by_price)
+        sql = statement.compile(context.engine).construct_expanded_state(parameters)
+        connection = await session.connection()
+        explain = f"EXPLAIN {sql.statement}"
+        plan = (await connection.exec_driver_sql(explain, sql.positional_parameters)).one()
 
     assert "Using index" in plan.Extra.split("; ")
 
