@@ -26,7 +26,7 @@ async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
 def create_app(context: AppContext) -> FastAPI:
     app = FastAPI(
         title="Gable API",
-        version="1.0.0",
+        version="1.0.1",
         openapi_url=None,
         lifespan=run_background_services,
         generate_unique_id_function=lambda route: route.name,
