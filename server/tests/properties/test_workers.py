@@ -6,7 +6,7 @@ import pytest
 
 from gable.migrations import SERVER_DIRECTORY
 from gable.properties.importing import batches
-from gable.properties.importing.batches import BATCH_BYTES, create_batches
+from gable.properties.importing.batches import BATCH_BYTES, MAX_BATCH_ITEM_COUNT, create_batches
 from gable.properties.importing.parser import parse_lines
 from gable.properties.importing.reader import InvalidFileError, read_rows
 from gable.properties.importing.workers import parse_in_parallel
@@ -25,6 +25,12 @@ def test_batch_ends_with_item_that_reaches_byte_limit():
     items = [b"a" * (BATCH_BYTES // 2)] * 5
 
     assert [len(batch) for batch in create_batches(items)] == [2, 2, 1]
+
+
+def test_batch_of_short_items_ends_at_item_limit():
+    items = [b"{}"] * (MAX_BATCH_ITEM_COUNT + 1)
+
+    assert [len(batch) for batch in create_batches(items)] == [MAX_BATCH_ITEM_COUNT, 1]
 
 
 def test_parallel_result_equals_sequential_result(monkeypatch):
