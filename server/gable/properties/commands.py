@@ -1,4 +1,5 @@
 from collections.abc import Iterator
+from concurrent.futures import BrokenExecutor
 from contextlib import closing
 from functools import partial
 from pathlib import Path
@@ -41,6 +42,8 @@ def import_properties(
         summary = run_command(partial(import_file, path=path))
     except InvalidFileError as error:
         exit_with_error(f"{error}\nNothing was imported from {path}.")
+    except BrokenExecutor:
+        exit_with_error(f"A worker process exited unexpectedly.\nNothing was imported from {path}.")
     typer.echo(
         f"{summary.added_count} added, {summary.updated_count} updated, "
         f"{summary.unchanged_count} unchanged"

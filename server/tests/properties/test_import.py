@@ -1,4 +1,6 @@
 import asyncio
+import os
+from functools import partial
 
 import pytest
 from typer.testing import CliRunner
@@ -7,7 +9,7 @@ from dev.listings.generator import generate_sample_feed
 from gable.cli import cli
 from gable.clock import get_current_time
 from gable.migrations import SERVER_DIRECTORY
-from gable.properties.importing import batches
+from gable.properties.importing import batches, workers
 from gable.properties.importing.reader import InvalidFileError
 from gable.properties.importing.rows import ListingRow, create_listing_id
 from gable.properties.importing.writer import ImportSummary
@@ -130,6 +132,17 @@ async def test_command_fails_with_line_and_field(run_import_command):
     assert (result.exit_code, result.stderr.splitlines()[0]) == (
         1,
         "line 1: price: a value is required",
+    )
+
+
+async def test_command_reports_worker_exit(run_import_command, monkeypatch):
+    monkeypatch.setattr(workers, "initialize_worker", partial(os._exit, 1))
+
+    result = await run_import_command(build_listing("a"))
+
+    assert (result.exit_code, result.stderr.splitlines()[0]) == (
+        1,
+        "A worker process exited unexpectedly.",
     )
 
 
