@@ -57,7 +57,7 @@ def test_worker_does_not_import_sqlalchemy():
 def test_worker_exits_when_parent_is_killed():
     command = [sys.executable, "-c", IDLE_POOL_SCRIPT]
     with subprocess.Popen(command, cwd=SERVER_DIRECTORY, stdout=subprocess.PIPE) as parent:
-        parent.stdout.readline()
+        assert parent.stdout.readline().strip().isdigit(), "The script printed no worker pid"
 
         parent.kill()
 
