@@ -65,8 +65,8 @@ export function CostsBody({ form, results: { costs } }) {
       <Deferred>
         {costs && <CostBreakdown {...breakdownProps} />}
         {costs && <PaymentTimeline {...breakdownProps} />}
-        <RulesSource rules={rules} />
       </Deferred>
+      <RulesSource rules={rules} />
     </>
   );
 }
